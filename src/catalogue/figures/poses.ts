@@ -1,0 +1,125 @@
+import type { Pose } from '../rig/pose';
+import { foot, footOut, hand, holding, resting, spread, straight, swing, toes } from './notation';
+
+/** Limbs and poses that several exercises share. */
+
+export const ARMS_DOWN = swing(2, 10);
+export const ARMS_BY_SIDES = spread(11, 0);
+export const ARMS_OVERHEAD = swing(168, 4);
+export const HANDS_ON_HIPS = holding('hips', [3, 13, 18], [-0.7, 0, 1]);
+export const HANDS_ON_HIPS_FROM_SIDE = holding('hips', [1, 10, 15], [-1, 0, 0.35]);
+export const HANDS_BEHIND_HEAD = holding('head', [-5, -1, 11], [0.15, 0.2, 1]);
+export const HANDS_BEHIND_EARS = holding('head', [-7, -3, 11], [1, -0.1, 0.55]);
+export const HANDS_AT_CHEST = holding('chest', [20, -13, 5], [0, -1, 1]);
+export const GUARD = swing(32, 128);
+/** For a raised right knee: the left arm leads. */
+export const RUNNING_ARMS = [swing(-48, 85), swing(42, 95)] as const;
+
+export const STANDING_LEG = straight(foot(0));
+export const STAND: Pose = { hip: [0, 90], legs: STANDING_LEG, arms: ARMS_DOWN };
+export const STAND_FACING: Pose = {
+  hip: [0, 90],
+  legs: straight(footOut(9)),
+  arms: ARMS_BY_SIDES,
+};
+export const standWide = (out: number): Pose => ({
+  ...STAND_FACING,
+  hip: [0, Math.sqrt(85 ** 2 - (out - 7.5) ** 2) + 5],
+  legs: straight(footOut(out)),
+});
+
+export const SQUAT: Pose = {
+  hip: [-23, 48],
+  lean: 40,
+  curl: -8,
+  nod: -20,
+  legs: foot(0),
+  arms: swing(122, 4),
+};
+/** Wound up to jump. */
+export const CROUCH: Pose = { ...SQUAT, hip: [-21, 59], lean: 46, arms: swing(-38, 12) };
+export const TAKE_OFF: Pose = { hip: [7, 99], lean: 4, legs: toes(0, 48), arms: swing(105, 25) };
+
+export const FOLD: Pose = {
+  hip: [-9, 88],
+  lean: 112,
+  curl: 48,
+  nod: 8,
+  legs: foot(0),
+  arms: swing(150, 4),
+};
+
+/** The right foot leads. */
+export const LUNGE: Pose = {
+  hip: [-40, 52],
+  lean: 5,
+  legs: [foot(0), toes(-98, 72)],
+  arms: HANDS_ON_HIPS_FROM_SIDE,
+};
+
+/** On the floor, a figure that faces down has its head to the right and its toes near x = 0. */
+export const PLANK_FEET = straight(toes(0, 76));
+export const PLANK_HANDS = hand(138);
+export const HIGH_PLANK: Pose = {
+  hip: [92, 43],
+  lean: 73,
+  nod: -4,
+  legs: PLANK_FEET,
+  arms: straight(PLANK_HANDS),
+};
+export const FOREARM_PLANK: Pose = {
+  hip: [97, 28],
+  lean: 84,
+  nod: -6,
+  legs: PLANK_FEET,
+  arms: resting(hand(169)),
+};
+export const DOWNWARD_DOG: Pose = {
+  hip: [57, 82],
+  lean: 133,
+  curl: -4,
+  nod: 12,
+  legs: straight(toes(0, 22)),
+  arms: straight(PLANK_HANDS),
+};
+
+/** The knee is at x = 0, with the top of the foot on the floor. */
+export const KNEELING_LEG = resting(toes(-72, 165));
+export const ALL_FOURS: Pose = {
+  hip: [0, 50],
+  lean: 82,
+  nod: -6,
+  legs: KNEELING_LEG,
+  arms: straight(hand(48)),
+};
+
+export const FACE_DOWN: Pose = {
+  hip: [0, 11],
+  lean: 89,
+  nod: -14,
+  legs: toes(-114.5, 160),
+  arms: hand(34, { out: 21 }),
+};
+
+/** A figure on its back has its hips at x = 0 and its head to the left. */
+export const LEGS_FLAT = foot(84.7, { pitch: -68 });
+export const ARMS_ON_FLOOR = hand(4, { out: 20 });
+export const ON_BACK: Pose = {
+  hip: [0, 11],
+  lean: -90,
+  nod: 10,
+  legs: LEGS_FLAT,
+  arms: ARMS_ON_FLOOR,
+};
+export const KNEES_UP: Pose = { ...ON_BACK, legs: foot(50) };
+export const SITTING: Pose = { hip: [0, 11], legs: LEGS_FLAT, arms: holding('hips', [26, 12, 13]) };
+
+/** Propped on the left forearm, facing the viewer, with the head to the left. */
+export const ON_SIDE: Pose = {
+  hip: [0, 17],
+  lean: -82,
+  turn: 90,
+  bend: 36,
+  legs: [swing(0, 0, { spread: -9 }), swing(0, 0, { spread: 0 })],
+  arms: [HANDS_ON_HIPS, spread(70)],
+};

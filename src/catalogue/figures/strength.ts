@@ -1,0 +1,143 @@
+import type { Figure, Pose } from '../rig/pose';
+import {
+  alternate,
+  foot,
+  footOut,
+  hand,
+  palmOnWall,
+  repeat,
+  straight,
+  swing,
+  to,
+  toes,
+  via,
+  bothSides,
+} from './notation';
+import {
+  ALL_FOURS,
+  HANDS_AT_CHEST,
+  HANDS_BEHIND_EARS,
+  HANDS_ON_HIPS_FROM_SIDE,
+  HIGH_PLANK,
+  KNEELING_LEG,
+  KNEES_UP,
+  LUNGE,
+  PLANK_HANDS,
+  SQUAT,
+  STAND,
+  standWide,
+} from './poses';
+
+const DIP: Pose = {
+  hip: [16, 48],
+  lean: -14,
+  nod: 10,
+  legs: foot(74),
+  arms: straight(hand(-5, { up: 44 })),
+};
+const CHAIR_BACK = hand(38, { up: 90 });
+const PIKE: Pose = {
+  hip: [45, 92],
+  lean: 138,
+  legs: straight(toes(0, 45)),
+  arms: straight(hand(108)),
+};
+const HANDS_ON_HIPS: Pose = { ...STAND, arms: HANDS_ON_HIPS_FROM_SIDE };
+
+export const STRENGTH: Record<string, Figure> = {
+  // Push-ups
+  'b-strength-01': {
+    view: 'side',
+    ...repeat(HIGH_PLANK, { ...HIGH_PLANK, hip: [97, 20], lean: 89, arms: PLANK_HANDS }),
+    still: 0.55,
+  },
+  // Squats
+  'b-strength-02': { view: 'side', ...repeat(STAND, SQUAT, 1.2) },
+  // Reverse lunges
+  'b-strength-03': {
+    view: 'side',
+    beats: bothSides(
+      to(HANDS_ON_HIPS, 0.6, { pause: 0.3 }),
+      via({ ...LUNGE, hip: [-30, 79], legs: [foot(0), toes(-98, 55)] }, 0.7),
+      to(LUNGE, 0.7, { pause: 0.3 }),
+      via({ ...LUNGE, hip: [-30, 79], legs: [foot(0), toes(-98, 55)] }, 0.7),
+    ),
+    keys: [0, 2],
+  },
+  // Glute bridge
+  'b-strength-04': {
+    view: 'side',
+    ...repeat(KNEES_UP, { ...KNEES_UP, hip: [-5, 35], lean: -122, curl: 6, nod: 46 }, 1.1, 0.6),
+  },
+  // Chair dips
+  'b-strength-05': {
+    view: 'side',
+    chair: { front: 0, facing: 1 },
+    ...repeat(DIP, { ...DIP, hip: [16, 28], lean: -2, nod: 2, arms: hand(-5, { up: 44 }) }),
+  },
+  // Calf raises
+  'b-strength-06': {
+    view: 'side',
+    chair: { front: 86, facing: 1 },
+    ...repeat(
+      { ...STAND, lean: 4, arms: CHAIR_BACK },
+      { hip: [7, 100], lean: 5, legs: straight(toes(0, 50)), arms: CHAIR_BACK },
+      0.9,
+      0.5,
+    ),
+  },
+  // Wall push-ups
+  'b-strength-07': {
+    view: 'side',
+    wall: 82,
+    ...repeat(
+      { hip: [17, 88], lean: 11, legs: straight(foot(0)), arms: straight(palmOnWall(82, 122)) },
+      { hip: [34, 83], lean: 23, nod: -8, legs: straight(foot(0)), arms: palmOnWall(82, 122) },
+    ),
+    still: 0.6,
+  },
+  // Side lunges
+  'b-strength-08': {
+    view: 'front',
+    ...alternate(
+      { ...standWide(50), arms: HANDS_AT_CHEST },
+      {
+        hip: [-17, 52, 27],
+        lean: 28,
+        nod: -22,
+        legs: [footOut(50), straight(footOut(50))],
+        arms: HANDS_AT_CHEST,
+      },
+      1.1,
+    ),
+  },
+  // Donkey kicks
+  'b-strength-09': {
+    view: 'side',
+    ...repeat(
+      { ...ALL_FOURS, legs: [swing(112, 112, { point: 40 }), KNEELING_LEG] },
+      { ...ALL_FOURS, legs: [swing(-16, 86, { point: 0 }), KNEELING_LEG] },
+      0.8,
+    ),
+  },
+  // Pike push-ups
+  'b-strength-10': {
+    view: 'side',
+    ...repeat(PIKE, {
+      hip: [68, 78],
+      lean: 137,
+      nod: -8,
+      legs: straight(toes(0, 66)),
+      arms: hand(108),
+    }),
+  },
+  // Good mornings
+  'b-strength-11': {
+    view: 'side',
+    ...repeat(
+      { ...STAND, arms: HANDS_BEHIND_EARS },
+      { hip: [-17, 86], lean: 80, curl: -6, nod: -8, legs: foot(0), arms: HANDS_BEHIND_EARS },
+      1.3,
+    ),
+  },
+};

@@ -1,0 +1,107 @@
+import { ARM, HEAD, LEG, type LimbBuild, TRUNK } from './body';
+import type { Camera } from './camera';
+import type { Bones } from './limb';
+import { capsule, chain, circle, type Disc, sheet } from './outline';
+import type { Skeleton } from './skeleton';
+import { mix, move, pointIn, UP, type Vector } from './vector';
+
+/** `gap` is the background's colour: a thin edge that parts a limb from what lies behind it. */
+export type Ink = 'body' | 'far' | 'gap' | 'scenery' | 'mat';
+
+export interface Layer {
+  ink: Ink;
+  path: string;
+  /** How far to the right it is drawn. */
+  shift?: number;
+}
+
+export interface Ball {
+  centre: Vector;
+  radius: number;
+}
+
+const GAP = 1.5;
+/** How far down the upper limb its edge reaches full width, so that none rings the joint. */
+const GAP_START = 0.55;
+
+const limbBalls = ({ joints }: Bones, { radii }: LimbBuild): Ball[] =>
+  joints.map((centre, index) => ({ centre, radius: radii[index] ?? 0 }));
+
+function trunkBalls({ spine, hips, breath }: Skeleton) {
+  return TRUNK.map(({ radius, offset, swell }, index) => {
+    const growth = swell * breath;
+    const ball = (out: number): Ball => ({
+      // Growing upward keeps a lying chest out of the floor.
+      centre: move(pointIn(spine[index] ?? hips, [0, 0, out]), UP, growth / 2),
+      radius: radius + growth,
+    });
+    return [ball(offset), ball(-offset)] as const;
+  });
+}
+
+/** The skull, and a bun of hair that shows which way it faces. */
+const headBalls = ({ head }: Skeleton): [Ball, Ball] => [
+  { centre: head.origin, radius: HEAD.radius },
+  { centre: pointIn(head, [-6.5, 11.2, 0]), radius: 4.4 },
+];
+
+/** The balls whose outline is the figure. */
+export const ballsOf = (skeleton: Skeleton): Ball[] => [
+  ...trunkBalls(skeleton).flat(),
+  ...headBalls(skeleton),
+  ...skeleton.legs.flatMap((leg) => limbBalls(leg, LEG)),
+  ...skeleton.arms.flatMap((arm) => limbBalls(arm, ARM)),
+];
+
+const widen = (disc: Disc): Disc => ({ ...disc, radius: disc.radius + GAP });
+
+function limbLayers(discs: Disc[]): Layer[] {
+  const [root, middle] = discs;
+  if (!root || !middle) return [];
+  const along = (share: number, extra: number): Disc => ({
+    x: mix(root.x, middle.x, share),
+    y: mix(root.y, middle.y, share),
+    radius: mix(root.radius, middle.radius, share) + extra,
+  });
+  const edge = [along(0, -0.8), along(GAP_START, GAP), ...discs.slice(1).map(widen)];
+  return [
+    { ink: 'gap', path: chain(edge) },
+    { ink: 'body', path: chain(discs) },
+  ];
+}
+
+/** Back to front. A camera always gives the same inks in the same order. */
+export function drawSkeleton(skeleton: Skeleton, camera: Camera): Layer[] {
+  const project = ({ centre, radius }: Ball) => camera.project(centre, radius);
+  const discsOf = (bones: Bones, build: LimbBuild) => limbBalls(bones, build).map(project);
+  const { legs, arms, head } = skeleton;
+
+  const trunk: Layer = {
+    ink: 'body',
+    path: sheet(trunkBalls(skeleton).map(([right, left]) => [project(right), project(left)])),
+  };
+  const [skull, bun] = headBalls(skeleton);
+  const nose = capsule(
+    camera.project(pointIn(head, [6, -0.5, 0]), 4.8),
+    camera.project(pointIn(head, [11.6, -3, 0]), 1.4),
+  );
+  const face: Layer[] = [
+    { ink: 'gap', path: circle(widen(project(skull))) },
+    { ink: 'body', path: circle(project(skull)) + circle(project(bun)) + nose },
+  ];
+
+  if (camera.hasFarSide) {
+    return [
+      { ink: 'far', path: chain(discsOf(legs[1], LEG)) + chain(discsOf(arms[1], ARM)) },
+      trunk,
+      ...face,
+      ...limbLayers(discsOf(legs[0], LEG)),
+      ...limbLayers(discsOf(arms[0], ARM)),
+    ];
+  }
+  const farthestFirst = (pair: readonly Bones[], build: LimbBuild) =>
+    [...pair]
+      .sort((a, b) => Math.round(camera.depthOf(a.joints[2]) - camera.depthOf(b.joints[2])))
+      .flatMap((bones) => limbLayers(discsOf(bones, build)));
+  return [trunk, ...farthestFirst(legs, LEG), ...farthestFirst(arms, ARM), ...face];
+}

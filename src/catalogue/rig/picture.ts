@@ -1,0 +1,77 @@
+import { CAMERAS } from './camera';
+import { drawSkeleton, type Ink, type Layer } from './drawing';
+import { createMotion, type Motion } from './motion';
+import type { Figure } from './pose';
+import type { Skeleton } from './skeleton';
+import { type Box, buildStage, type Stage } from './stage';
+
+export interface Picture {
+  box: Box;
+  layers: Layer[];
+}
+
+export interface Film extends Stage {
+  seconds: number;
+  /** The figure alone, to be drawn between the stage's layers. */
+  layersAt(seconds: number): Layer[];
+}
+
+export interface Colors {
+  color: string;
+  sceneryColor: string;
+  backgroundColor: string;
+}
+
+const FRAMING_SAMPLES_PER_BEAT = 4;
+const KEY_SPACING = 8;
+
+export function paintOf(ink: Ink, { color, sceneryColor, backgroundColor }: Colors) {
+  return {
+    body: { fill: color, fillOpacity: 1 },
+    far: { fill: color, fillOpacity: 0.45 },
+    gap: { fill: backgroundColor, fillOpacity: 1 },
+    scenery: { fill: sceneryColor, fillOpacity: 1 },
+    mat: { fill: sceneryColor, fillOpacity: 0.4 },
+  }[ink];
+}
+
+export const viewBoxOf = ({ x, y, width, height }: Box) => `${x} ${y} ${width} ${height}`;
+
+/** The whole loop, framed once so that the room stays put. */
+export function createFilm(figure: Figure): Film {
+  const motion = createMotion(figure);
+  const samples = Array.from(
+    { length: figure.beats.length * FRAMING_SAMPLES_PER_BEAT },
+    (_, index) => motion.at(motion.timeOf(index / FRAMING_SAMPLES_PER_BEAT)),
+  );
+  return {
+    ...buildStage(figure, samples),
+    seconds: motion.seconds,
+    layersAt: (seconds) => drawSkeleton(motion.at(seconds), CAMERAS[figure.view]),
+  };
+}
+
+function pictureOf(figure: Figure, motion: Motion, beat: number): Picture {
+  const skeleton = motion.at(motion.timeOf(beat));
+  const { box, behind, inFront } = buildStage(figure, [skeleton]);
+  return { box, layers: [...behind, ...drawSkeleton(skeleton, CAMERAS[figure.view]), ...inFront] };
+}
+
+/** The most telling pose, framed by itself. */
+export const stillPicture = (figure: Figure) =>
+  pictureOf(figure, createMotion(figure), figure.still ?? Math.max(...figure.keys));
+
+/** The key poses side by side, at one scale and on one floor line. */
+export function keyStrip(figure: Figure): Picture {
+  const motion = createMotion(figure);
+  const pictures = figure.keys.map((beat) => pictureOf(figure, motion, beat));
+  let width = -KEY_SPACING;
+  const layers = pictures.flatMap(({ box, layers }) => {
+    const shift = width + KEY_SPACING - box.x;
+    width += KEY_SPACING + box.width;
+    return layers.map((layer) => ({ ...layer, shift }));
+  });
+  const y = Math.min(...pictures.map(({ box }) => box.y));
+  const bottom = Math.max(...pictures.map(({ box }) => box.y + box.height));
+  return { box: { x: 0, y, width, height: bottom - y }, layers };
+}
