@@ -1,14 +1,16 @@
 // Renders every figure to build/figures, to be checked by eye.
 // Usage: npm run figures [-- WORD...], where a word picks exercises by id or name.
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 
 import { Resvg } from '@resvg/resvg-js';
 
 import catalogue from '../src/catalogue/exercises.json';
 import { FIGURES } from '../src/catalogue/figures';
+import { findFaults } from '../src/catalogue/rig/faults';
 import { createMotion } from '../src/catalogue/rig/motion';
 import {
   createFilm,
+  keyStrip,
   paintOf,
   type Picture,
   stillPicture,
@@ -30,9 +32,9 @@ interface Cell {
 function drawCell({ picture, label }: Cell, column: number, row: number) {
   const x = column * CELL.width;
   const y = row * (CELL.height + CELL.label);
-  const paths = picture.layers.map(({ ink, path }) => {
+  const paths = picture.layers.map(({ ink, path, shift = 0 }) => {
     const { fill, fillOpacity } = paintOf(ink, COLORS);
-    return `<path d="${path}" fill="${fill}" fill-opacity="${fillOpacity}"/>`;
+    return `<path d="${path}" fill="${fill}" fill-opacity="${fillOpacity}" transform="translate(${shift})"/>`;
   });
   return `<text x="${x + 6}" y="${y + 18}" font-size="15" font-family="Nunito">${label}</text>
     <svg x="${x + 4}" y="${y + CELL.label}" width="${CELL.width - 8}" height="${CELL.height}"
@@ -82,15 +84,17 @@ const chosen = catalogue.exercises.flatMap(({ id, name }) => {
   return figure && isChosen ? [{ name, figure }] : [];
 });
 
+rmSync(FOLDER, { recursive: true, force: true });
 mkdirSync(FOLDER, { recursive: true });
 writeSheets(
   'frames',
   chosen.flatMap(({ name, figure }) => framesOf(name, figure)),
 );
-writeSheets(
-  'stills',
-  inGroupsOf(
-    COLUMNS,
-    chosen.map(({ name, figure }) => ({ picture: stillPicture(figure), label: name })),
-  ),
-);
+for (const [sheet, draw] of Object.entries({ stills: stillPicture, keys: keyStrip })) {
+  const cells = chosen.map(({ name, figure }) => ({ picture: draw(figure), label: name }));
+  writeSheets(sheet, inGroupsOf(COLUMNS, cells));
+}
+for (const { name, figure } of chosen) {
+  const faults = findFaults(figure);
+  if (faults.length) console.log(`${name}: ${faults.join('; ')}`);
+}

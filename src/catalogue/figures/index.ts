@@ -1,6 +1,18 @@
 import type { Figure } from '../rig/pose';
+import { BALANCE } from './balance';
+import { CARDIO } from './cardio';
+import { CORE } from './core';
+import { FLEXIBILITY } from './flexibility';
+import { FULL_BODY } from './fullBody';
+import { HIIT } from './hiit';
 import { STRENGTH } from './strength';
+import { YOGA } from './yoga';
 
-export const FIGURES: ReadonlyMap<string, Figure> = new Map(Object.entries({ ...STRENGTH }));
+/** By exercise id. */
+export const FIGURES: ReadonlyMap<string, Figure> = new Map(
+  [CARDIO, STRENGTH, CORE, HIIT, FLEXIBILITY, YOGA, BALANCE, FULL_BODY].flatMap((figures) =>
+    Object.entries(figures),
+  ),
+);
 
 export const hasFigure = (exerciseId: string) => FIGURES.has(exerciseId);

@@ -110,7 +110,7 @@ export const bothSides = (...beats: Beat[]) => [
   ...beats.map((beat) => ({ ...beat, pose: mirror(beat.pose) })),
 ];
 
-type Movement = Pick<Figure, 'beats' | 'keys'>;
+type Movement = Pick<Figure, 'beats' | 'keys' | 'still'>;
 
 /** There and back. */
 export function repeat(start: Pose, end: Pose, seconds = 1.1, pause = 0.3): Movement {
@@ -136,4 +136,26 @@ export function hold(start: Pose, ...poses: Pose[]): Movement {
     beats: [to(start, 1.1, { pause: 0.6 }), ...wayIn, ...held, ...[...wayIn].reverse()],
     keys: [0, poses.length],
   };
+}
+
+/** Through the poses, resting at each end, and back through them in reverse. */
+export function thereAndBack(poses: Pose[], seconds: number): Beat[] {
+  const out = poses.map((pose, index) =>
+    to(pose, seconds, { pause: index === 0 || index === poses.length - 1 ? 0.35 : 0 }),
+  );
+  return [...out, ...out.slice(1, -1).reverse()];
+}
+
+/** Three steps and a closing one, then backwards. A planted hand moves with the opposite foot. */
+export function walk(pose: Pose, stride: number, seconds: number): Movement {
+  const step = (right: number, left: number): Pose => {
+    const [leading, trailing] = [shift(pose, right * stride), shift(pose, left * stride)];
+    return {
+      ...shift(pose, ((right + left) / 2) * stride),
+      legs: [sidesOf(leading.legs)[0], sidesOf(trailing.legs)[1]],
+      arms: [sidesOf(trailing.arms)[0], sidesOf(leading.arms)[1]],
+    };
+  };
+  const poses = [step(0, 0), step(1, 0), step(1, 2), step(3, 2), step(3, 3)];
+  return { beats: thereAndBack(poses, seconds), keys: [1, 2], still: 1 };
 }

@@ -1,6 +1,7 @@
 import type { Figure, Pose } from '../rig/pose';
 import {
   alternate,
+  bothSides,
   foot,
   footOut,
   hand,
@@ -11,20 +12,21 @@ import {
   to,
   toes,
   via,
-  bothSides,
 } from './notation';
 import {
   ALL_FOURS,
+  ARMS_CROSSED,
   HANDS_AT_CHEST,
-  HANDS_BEHIND_EARS,
-  HANDS_ON_HIPS_FROM_SIDE,
   HIGH_PLANK,
   KNEELING_LEG,
   KNEES_UP,
+  LOWER_LEG,
   LUNGE,
+  ON_SIDE,
   PLANK_HANDS,
   SQUAT,
   STAND,
+  STAND_AKIMBO,
   standWide,
 } from './poses';
 
@@ -33,23 +35,24 @@ const DIP: Pose = {
   lean: -14,
   nod: 10,
   legs: foot(74),
-  arms: straight(hand(-5, { up: 44 })),
+  arms: straight(hand(-5, { up: 44, pitch: 12 })),
 };
-const CHAIR_BACK = hand(38, { up: 90 });
+const CHAIR_BACK = hand(32, { up: 96 });
 const PIKE: Pose = {
-  hip: [45, 92],
-  lean: 138,
+  hip: [42, 92],
+  lean: 134,
+  nod: -22,
   legs: straight(toes(0, 45)),
-  arms: straight(hand(108)),
+  arms: straight(hand(94)),
 };
-const HANDS_ON_HIPS: Pose = { ...STAND, arms: HANDS_ON_HIPS_FROM_SIDE };
+const STEPPED_BACK: Pose = { ...LUNGE, hip: [-30, 79], legs: [foot(0), toes(-98, 55)] };
 
 export const STRENGTH: Record<string, Figure> = {
   // Push-ups
   'b-strength-01': {
     view: 'side',
     ...repeat(HIGH_PLANK, { ...HIGH_PLANK, hip: [97, 20], lean: 89, arms: PLANK_HANDS }),
-    still: 0.55,
+    still: 0.42,
   },
   // Squats
   'b-strength-02': { view: 'side', ...repeat(STAND, SQUAT, 1.2) },
@@ -57,31 +60,37 @@ export const STRENGTH: Record<string, Figure> = {
   'b-strength-03': {
     view: 'side',
     beats: bothSides(
-      to(HANDS_ON_HIPS, 0.6, { pause: 0.3 }),
-      via({ ...LUNGE, hip: [-30, 79], legs: [foot(0), toes(-98, 55)] }, 0.7),
+      to(STAND_AKIMBO, 0.6, { pause: 0.3 }),
+      via(STEPPED_BACK, 0.7),
       to(LUNGE, 0.7, { pause: 0.3 }),
-      via({ ...LUNGE, hip: [-30, 79], legs: [foot(0), toes(-98, 55)] }, 0.7),
+      via(STEPPED_BACK, 0.7),
     ),
     keys: [0, 2],
   },
   // Glute bridge
   'b-strength-04': {
     view: 'side',
-    ...repeat(KNEES_UP, { ...KNEES_UP, hip: [-5, 35], lean: -122, curl: 6, nod: 46 }, 1.1, 0.6),
+    ...repeat(KNEES_UP, { ...KNEES_UP, hip: [-3, 32], lean: -117, curl: 4, nod: 42 }, 1.1, 0.6),
   },
   // Chair dips
   'b-strength-05': {
     view: 'side',
     chair: { front: 0, facing: 1 },
-    ...repeat(DIP, { ...DIP, hip: [16, 28], lean: -2, nod: 2, arms: hand(-5, { up: 44 }) }),
+    ...repeat(DIP, {
+      ...DIP,
+      hip: [17, 31],
+      lean: -5,
+      nod: 4,
+      arms: hand(-5, { up: 44, pitch: 12 }),
+    }),
   },
   // Calf raises
   'b-strength-06': {
     view: 'side',
-    chair: { front: 86, facing: 1 },
+    chair: { front: 79, facing: 1 },
     ...repeat(
-      { ...STAND, lean: 4, arms: CHAIR_BACK },
-      { hip: [7, 100], lean: 5, legs: straight(toes(0, 50)), arms: CHAIR_BACK },
+      { ...STAND, arms: CHAIR_BACK },
+      { hip: [8, 100], legs: straight(toes(0, 50)), arms: CHAIR_BACK },
       0.9,
       0.5,
     ),
@@ -115,7 +124,7 @@ export const STRENGTH: Record<string, Figure> = {
   'b-strength-09': {
     view: 'side',
     ...repeat(
-      { ...ALL_FOURS, legs: [swing(112, 112, { point: 40 }), KNEELING_LEG] },
+      { ...ALL_FOURS, legs: [swing(64, 88, { point: 45 }), KNEELING_LEG] },
       { ...ALL_FOURS, legs: [swing(-16, 86, { point: 0 }), KNEELING_LEG] },
       0.8,
     ),
@@ -124,20 +133,25 @@ export const STRENGTH: Record<string, Figure> = {
   'b-strength-10': {
     view: 'side',
     ...repeat(PIKE, {
-      hip: [68, 78],
-      lean: 137,
-      nod: -8,
+      hip: [66, 78],
+      lean: 149,
+      nod: -14,
       legs: straight(toes(0, 66)),
-      arms: hand(108),
+      arms: hand(94),
     }),
   },
   // Good mornings
   'b-strength-11': {
     view: 'side',
     ...repeat(
-      { ...STAND, arms: HANDS_BEHIND_EARS },
-      { hip: [-17, 86], lean: 80, curl: -6, nod: -8, legs: foot(0), arms: HANDS_BEHIND_EARS },
+      { ...STAND, arms: ARMS_CROSSED },
+      { hip: [-17, 86], lean: 80, curl: -6, nod: -8, legs: foot(0), arms: ARMS_CROSSED },
       1.3,
     ),
+  },
+  // Side-lying leg lifts
+  'b-strength-12': {
+    view: 'sideLying',
+    ...repeat(ON_SIDE, { ...ON_SIDE, legs: [LOWER_LEG, swing(0, 0, { spread: 42, point: 40 })] }),
   },
 };

@@ -8,6 +8,7 @@ export interface Camera {
   depthOf(point: Vector): number;
   /** Whether the figure's left limbs are behind its trunk. */
   hasFarSide: boolean;
+  looksDown: boolean;
 }
 
 function createCamera(around: number, down: number, hasFarSide: boolean): Camera {
@@ -18,6 +19,7 @@ function createCamera(around: number, down: number, hasFarSide: boolean): Camera
     project: (point, radius) => ({ x: dot(point, across), y: -dot(point, up), radius }),
     depthOf: (point) => dot(point, back),
     hasFarSide,
+    looksDown: down > 0,
   };
 }
 
@@ -25,5 +27,7 @@ export const CAMERAS: Record<View, Camera> = {
   side: createCamera(0, 0, true),
   front: createCamera(90, 0, false),
   sideLying: createCamera(0, 0, false),
-  above: createCamera(42, 20, true),
+  corner: createCamera(52, 16, false),
+  above: createCamera(22, 24, true),
+  behind: createCamera(-42, 24, true),
 };

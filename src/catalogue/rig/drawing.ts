@@ -24,6 +24,9 @@ const GAP = 1.5;
 /** How far down the upper limb its edge reaches full width, so that none rings the joint. */
 const GAP_START = 0.55;
 
+/** A limb counts as this much nearer than it is, so that it rarely drops behind the trunk. */
+const LEAD = { legs: 45, arms: 120 };
+
 const limbBalls = ({ joints }: Bones, { radii }: LimbBuild): Ball[] =>
   joints.map((centre, index) => ({ centre, radius: radii[index] ?? 0 }));
 
@@ -42,7 +45,7 @@ function trunkBalls({ spine, hips, breath }: Skeleton) {
 /** The skull, and a bun of hair that shows which way it faces. */
 const headBalls = ({ head }: Skeleton): [Ball, Ball] => [
   { centre: head.origin, radius: HEAD.radius },
-  { centre: pointIn(head, [-6.5, 11.2, 0]), radius: 4.4 },
+  { centre: pointIn(head, [-7, 11, 0]), radius: 4.6 },
 ];
 
 /** The balls whose outline is the figure. */
@@ -63,18 +66,18 @@ function limbLayers(discs: Disc[]): Layer[] {
     y: mix(root.y, middle.y, share),
     radius: mix(root.radius, middle.radius, share) + extra,
   });
-  const edge = [along(0, -0.8), along(GAP_START, GAP), ...discs.slice(1).map(widen)];
+  const edge = [along(0, -1.2), along(GAP_START, GAP), ...discs.slice(1).map(widen)];
   return [
     { ink: 'gap', path: chain(edge) },
     { ink: 'body', path: chain(discs) },
   ];
 }
 
-/** Back to front. A camera always gives the same inks in the same order. */
+/** Back to front, with the head whole on top. A camera always gives the same inks in the same order. */
 export function drawSkeleton(skeleton: Skeleton, camera: Camera): Layer[] {
   const project = ({ centre, radius }: Ball) => camera.project(centre, radius);
   const discsOf = (bones: Bones, build: LimbBuild) => limbBalls(bones, build).map(project);
-  const { legs, arms, head } = skeleton;
+  const { legs, arms, head, hips } = skeleton;
 
   const trunk: Layer = {
     ink: 'body',
@@ -82,11 +85,11 @@ export function drawSkeleton(skeleton: Skeleton, camera: Camera): Layer[] {
   };
   const [skull, bun] = headBalls(skeleton);
   const nose = capsule(
-    camera.project(pointIn(head, [6, -0.5, 0]), 4.8),
-    camera.project(pointIn(head, [11.6, -3, 0]), 1.4),
+    camera.project(pointIn(head, [6.5, -0.5, 0]), 4.8),
+    camera.project(pointIn(head, [11.3, -2.6, 0]), 1.9),
   );
   const face: Layer[] = [
-    { ink: 'gap', path: circle(widen(project(skull))) },
+    { ink: 'gap', path: circle(widen(project(skull))) + circle(widen(project(bun))) },
     { ink: 'body', path: circle(project(skull)) + circle(project(bun)) + nose },
   ];
 
@@ -94,14 +97,19 @@ export function drawSkeleton(skeleton: Skeleton, camera: Camera): Layer[] {
     return [
       { ink: 'far', path: chain(discsOf(legs[1], LEG)) + chain(discsOf(arms[1], ARM)) },
       trunk,
-      ...face,
       ...limbLayers(discsOf(legs[0], LEG)),
       ...limbLayers(discsOf(arms[0], ARM)),
+      ...face,
     ];
   }
-  const farthestFirst = (pair: readonly Bones[], build: LimbBuild) =>
-    [...pair]
-      .sort((a, b) => Math.round(camera.depthOf(a.joints[2]) - camera.depthOf(b.joints[2])))
-      .flatMap((bones) => limbLayers(discsOf(bones, build)));
-  return [trunk, ...farthestFirst(legs, LEG), ...farthestFirst(arms, ARM), ...face];
+  const part = (build: LimbBuild, lead: number) => (bones: Bones) => ({
+    depth: Math.round(camera.depthOf(bones.joints[2])) + lead,
+    layers: limbLayers(discsOf(bones, build)),
+  });
+  const parts = [
+    { depth: camera.depthOf(hips.origin), layers: [{ ink: 'gap', path: 'M0 0' } as const, trunk] },
+    ...legs.map(part(LEG, LEAD.legs)),
+    ...arms.map(part(ARM, LEAD.arms)),
+  ];
+  return [...parts.sort((a, b) => a.depth - b.depth).flatMap(({ layers }) => layers), ...face];
 }

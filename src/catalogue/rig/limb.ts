@@ -58,8 +58,10 @@ interface Aim {
   hinge: Vector;
   /** Set by a surface; otherwise the hand or foot follows its limb. */
   pointing?: Vector;
-  point: number;
+  point?: number;
 }
+
+const STEP_HEIGHT = { min: 3, max: 9, perCentimetre: 0.2 };
 
 const baseOf = (trunk: Trunk, build: LimbBuild) => (build === LEG ? trunk.hips : trunk.chest);
 
@@ -93,7 +95,7 @@ function aim(limb: Limb, setting: LimbSetting): Aim {
   if (limb.kind === 'holding') {
     const end = pointIn(holds?.[limb.part] ?? trunk.hips, limb.at, side);
     const towards = limb.towards && directionIn(trunk.chest, limb.towards, side);
-    return { end, hinge: hingeFor(end, towards), point: 0 };
+    return { end, hinge: hingeFor(end, towards) };
   }
 
   const { end, pointing } = placeContact(limb, build, side);
@@ -101,7 +103,7 @@ function aim(limb: Limb, setting: LimbSetting): Aim {
     limb.support === 'resting'
       ? between(root, restingJoint(limb, build, side))
       : limb.towards && directionIn(WORLD, limb.towards, side);
-  return { end, pointing, hinge: hingeFor(end, towards), point: 0 };
+  return { end, pointing, hinge: hingeFor(end, towards) };
 }
 
 /** Two-bone inverse kinematics. A limb that cannot reach stops short; it never stretches. */
@@ -120,20 +122,35 @@ function solve(from: Aim, to: Aim, target: Vector, share: number, setting: LimbS
   const root = rootOf(trunk, build, side);
   const { middle, end, hinge } = reach(root, target, sweep(from.hinge, to.hinge, share), build);
   const lower = direction(middle, end);
-  const follow = ({ point }: Aim) => (build === LEG ? rotate(lower, hinge, 90 - point) : lower);
-  const pointing = sweep(from.pointing ?? follow(from), to.pointing ?? follow(to), share);
+  const loose = build === LEG ? rotate(lower, hinge, 90 - (from.point ?? to.point ?? 0)) : lower;
+  const pointing = pointingOf(loose, from.pointing, to.pointing, share);
   return { joints: [root, middle, end, move(end, pointing, build.tip)], hinge };
 }
 
-function solveOne(limb: Limb, setting: LimbSetting, flight = 0) {
-  const goal = aim(limb, setting);
-  return solve(goal, goal, move(goal.end, UP, flight), 0, setting);
+/** A surface sets the angle of a hand or foot only while it is near. */
+function pointingOf(loose: Vector, from: Aim['pointing'], to: Aim['pointing'], share: number) {
+  const leaving = from ? sweep(loose, from, (1 - share) ** 3) : loose;
+  return to ? sweep(leaving, to, share ** 3) : leaving;
+}
+
+/** A swinging hand or foot skims over the floor instead of dragging along it. */
+function skim(from: Aim, to: Aim, target: Vector, progress: Progress, setting: LimbSetting) {
+  const { radii } = setting.build;
+  let bones = solve(from, to, target, progress.share, setting);
+  // Lifting the ankle bends the knee, which dips the toes, so one pass is not enough.
+  for (let pass = 0; pass < 3; pass++) {
+    const [, , end, tip] = bones.joints;
+    const dip = STEP_HEIGHT.min * progress.arc - Math.min(end[1] - radii[2], tip[1] - radii[3]);
+    if (dip <= 0) break;
+    bones = solve(from, to, move(end, UP, dip), progress.share, setting);
+  }
+  return bones;
 }
 
 const mixFree = (from: FreeLimb, to: FreeLimb, share: number): FreeLimb => ({
   kind: 'free',
-  // The short way round, so that an arm can circle.
-  swing: from.swing + (((to.swing - from.swing + 560) % 360) - 200) * share,
+  // From three quarters of a turn, an arm completes its circle instead of unwinding.
+  swing: mix(from.swing, from.swing - to.swing >= 270 ? to.swing + 360 : to.swing, share),
   spread: mix(from.spread, to.spread, share),
   bend: mix(from.bend, to.bend, share),
   twist: mix(from.twist, to.twist, share),
@@ -150,16 +167,18 @@ function travel(root: Vector, from: Vector, to: Vector, share: number, build: Li
 export const sprung = <T extends Limb>(limb: T, spring: number): T =>
   limb.kind === 'planted' ? { ...limb, pitch: Math.max(limb.pitch, spring || -180) } : limb;
 
-const STEP_HEIGHT = { min: 3, max: 9, perCentimetre: 0.2 };
-
 /** Places a limb on its way from one pose to the next. */
 export function placeLimb(from: Limb, to: Limb, progress: Progress, setting: LimbSetting): Bones {
   const { share, arc, flight, spring } = progress;
   if (from.kind === 'free' && to.kind === 'free') {
-    return solveOne(mixFree(from, to, share), setting);
+    const goal = aim(mixFree(from, to, share), setting);
+    return skim(goal, goal, goal.end, progress, setting);
   }
   const kept = keptContact(from, to, share);
-  if (kept) return solveOne(sprung(kept, spring), setting, flight);
+  if (kept) {
+    const goal = aim(sprung(kept, spring), setting);
+    return solve(goal, goal, move(goal.end, UP, flight), 0, setting);
+  }
 
   const { trunk, build, side } = setting;
   const start = aim(sprung(from, spring), setting);
@@ -173,10 +192,5 @@ export function placeLimb(from: Limb, to: Limb, progress: Progress, setting: Lim
   const { min, max, perCentimetre } = STEP_HEIGHT;
   const stride = isStep ? clamp(distance(start.end, finish.end) * perCentimetre, min, max) : 0;
   const target = move(path, UP, isStep && flight > 0 ? flight : stride * arc);
-  const bones = solve(start, finish, target, share, setting);
-
-  // A swinging hand or foot skims over the floor instead of dragging along it.
-  const [, , end, tip] = bones.joints;
-  const dip = min * arc - Math.min(end[1] - build.radii[2], tip[1] - build.radii[3]);
-  return dip > 0 ? solve(start, finish, move(end, UP, dip), share, setting) : bones;
+  return skim(start, finish, target, progress, setting);
 }

@@ -22,7 +22,7 @@ export interface Colors {
   backgroundColor: string;
 }
 
-const FRAMING_SAMPLES_PER_BEAT = 4;
+const FRAMING_SAMPLES_PER_BEAT = 6;
 const KEY_SPACING = 8;
 
 export function paintOf(ink: Ink, { color, sceneryColor, backgroundColor }: Colors) {

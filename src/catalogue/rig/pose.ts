@@ -76,10 +76,10 @@ export interface Beat {
 }
 
 /**
- * `sideLying` looks from the side at a body that faces the viewer. `above` looks down from a
- * corner, for the few movements that neither the side nor the front shows.
+ * `sideLying` looks from the side at a body that faces the viewer. The last three look
+ * down at an angle, for the few movements that neither the side nor the front shows.
  */
-export type View = 'side' | 'front' | 'sideLying' | 'above';
+export type View = 'side' | 'front' | 'sideLying' | 'corner' | 'above' | 'behind';
 
 export interface Figure {
   view: View;
@@ -91,6 +91,6 @@ export interface Figure {
   still?: number;
   /** The x of a wall's face. */
   wall?: number;
-  /** The x of the front of a chair's seat, and of its back. */
+  /** The x of the front of a chair's seat, and the way along x that it faces. */
   chair?: { front: number; facing: 1 | -1 };
 }

@@ -74,7 +74,11 @@ function hopOf({ from, to, time, hop }: Moment) {
     limb: { ...sprung(contact.limb, spring), support: undefined },
   }));
   const isOnHands = sidesOf(to.arms)[0].kind === 'planted';
-  return { progress, contacts, rise: (isOnHands ? hop : hop + HOP_EXTENSION) * lift };
+  return {
+    progress,
+    contacts,
+    rise: (isOnHands ? hop : hop + Math.min(hop * 1.5, HOP_EXTENSION)) * lift,
+  };
 }
 
 export function poseSkeleton(moment: Moment): Skeleton {

@@ -1,7 +1,7 @@
 import { CHAIR } from './body';
-import { CAMERAS } from './camera';
+import { type Camera, CAMERAS } from './camera';
 import { ballsOf, type Layer } from './drawing';
-import { capsule, chain, type Disc, sheet } from './outline';
+import { chain, type Disc, sheet } from './outline';
 import type { Figure } from './pose';
 import type { Skeleton } from './skeleton';
 
@@ -22,6 +22,7 @@ export interface Stage {
 const LINE = 2;
 const MARGIN = 3;
 const FLOOR_OVERHANG = 9;
+const MAT_OVERHANG = 15;
 const SHORTEST_FLOOR = 96;
 
 const dot = (x: number, y: number, radius = LINE): Disc => ({ x, y, radius });
@@ -50,14 +51,11 @@ function chairLines({ chair }: Figure): Disc[][] {
 }
 
 /** Seen from above, the floor is a mat under everything that the figure reaches. */
-function matStage(skeletons: Skeleton[], body: Disc[]): Stage {
+function matStage(skeletons: Skeleton[], body: Disc[], { project }: Camera): Stage {
   const low = skeletons.flatMap(ballsOf).filter(({ centre, radius }) => centre[1] < radius + 2);
-  const area = boxAround(low.map(({ centre }) => dot(centre[0], centre[2], FLOOR_OVERHANG)));
+  const area = boxAround(low.map(({ centre }) => dot(centre[0], centre[2], MAT_OVERHANG)));
   const edge = (x: number) =>
-    [
-      CAMERAS.above.project([x, 0, area.y], 5),
-      CAMERAS.above.project([x, 0, area.y + area.height], 5),
-    ] as const;
+    [project([x, 0, area.y], 5), project([x, 0, area.y + area.height], 5)] as const;
   const edges = [edge(area.x), edge(area.x + area.width)];
   return {
     box: boxAround([...body, ...edges.flat()], MARGIN),
@@ -68,9 +66,11 @@ function matStage(skeletons: Skeleton[], body: Disc[]): Stage {
 
 /** Sets the scene for the given moments of a figure. */
 export function buildStage(figure: Figure, skeletons: Skeleton[]): Stage {
-  const { project } = CAMERAS[figure.view];
-  const body = skeletons.flatMap(ballsOf).map(({ centre, radius }) => project(centre, radius));
-  if (figure.view === 'above') return matStage(skeletons, body);
+  const camera = CAMERAS[figure.view];
+  const body = skeletons
+    .flatMap(ballsOf)
+    .map(({ centre, radius }) => camera.project(centre, radius));
+  if (camera.looksDown) return matStage(skeletons, body, camera);
 
   const chair = chairLines(figure);
   const used = boxAround([...body, ...chair.flat()]);
@@ -80,8 +80,8 @@ export function buildStage(figure: Figure, skeletons: Skeleton[]): Stage {
   const wall = figure.wall === undefined ? [] : [room[1], dot(floorEnd, used.y - LINE)];
   return {
     box: boxAround([...body, ...chair.flat(), ...room, ...wall], MARGIN),
-    behind: chair.length ? [{ ink: 'scenery', path: chair.map(chain).join('') }] : [],
+    behind: [],
     // Drawn last, so that the edge around a planted limb does not notch it.
-    inFront: [{ ink: 'scenery', path: capsule(...room) + chain(wall) }],
+    inFront: [{ ink: 'scenery', path: [room, wall, ...chair].map(chain).join('') }],
   };
 }

@@ -1,0 +1,158 @@
+import type { Figure, Pose } from '../rig/pose';
+import { foot, hold, holding, palmOnWall, spread, straight, swing, via } from './notation';
+import {
+  ARMS_BY_SIDES,
+  ARMS_DOWN,
+  FOLD,
+  HANDS_ON_HIPS,
+  HANDS_ON_HIPS_FROM_SIDE,
+  KNEELING_LEG,
+  LEGS_FLAT,
+  ON_BACK,
+  STAND,
+  STAND_FACING,
+  STANDING_LEG,
+  standWide,
+} from './poses';
+
+const HAND_ON_WALL = palmOnWall(54, 126);
+const HANDS_ON_WALL = palmOnWall(76, 122);
+const HALF_KNEELING: Pose = {
+  hip: [0, 50],
+  legs: [KNEELING_LEG, foot(56)],
+  arms: HANDS_ON_HIPS_FROM_SIDE,
+};
+const butterfly = (kneeRise: number): Pose => ({
+  hip: [0, 11],
+  lean: 6,
+  curl: 6,
+  nod: -10,
+  legs: foot(27, { out: 6, pitch: -12, towards: [0, kneeRise, 1] }),
+  arms: holding('ankle', [-6, 14, 9], [-0.6, 0, 1]),
+});
+const HEEL_ON_CHAIR: Pose = {
+  hip: [0, 90],
+  legs: [straight(foot(75, { up: 44, pitch: -58 })), STANDING_LEG],
+  arms: HANDS_ON_HIPS_FROM_SIDE,
+};
+const HAND_ON_HEAD = holding('head', [0, 17.5, -1], [0, 0.4, 1]);
+const circling = (angle: number, out: number) =>
+  via({ ...STAND, arms: swing(angle, 0, { spread: out }) }, 0.65);
+
+export const FLEXIBILITY: Record<string, Figure> = {
+  // Toe touch stretch
+  'b-flexibility-01': { view: 'side', ...hold(STAND, FOLD) },
+  // Quad stretch
+  'b-flexibility-02': {
+    view: 'side',
+    wall: 54,
+    ...hold(
+      { ...STAND, arms: [ARMS_DOWN, HAND_ON_WALL] },
+      {
+        ...STAND,
+        lean: 3,
+        legs: [swing(-10, 146, { point: 60 }), STANDING_LEG],
+        arms: [holding('ankle', [0, 7, 6]), HAND_ON_WALL],
+      },
+    ),
+  },
+  // Calf stretch
+  'b-flexibility-03': {
+    view: 'side',
+    wall: 76,
+    ...hold(
+      { hip: [26, 90], lean: 2, legs: foot(26), arms: HANDS_ON_WALL },
+      {
+        hip: [13, 79],
+        lean: 24,
+        nod: -14,
+        legs: [straight(foot(-26)), foot(26)],
+        arms: HANDS_ON_WALL,
+      },
+    ),
+  },
+  // Side stretch
+  'b-flexibility-04': {
+    view: 'front',
+    ...hold(
+      { ...standWide(20), arms: [ARMS_BY_SIDES, HANDS_ON_HIPS] },
+      { ...standWide(20), arms: [spread(165, 8), HANDS_ON_HIPS] },
+      {
+        ...standWide(20),
+        hip: [0, 89, 6],
+        tilt: -5,
+        bend: -38,
+        arms: [spread(170, 30), HANDS_ON_HIPS],
+      },
+    ),
+  },
+  // Hip flexor stretch
+  'b-flexibility-05': {
+    view: 'side',
+    ...hold(HALF_KNEELING, { ...HALF_KNEELING, hip: [21, 44], lean: 2, curl: -6 }),
+  },
+  // Butterfly stretch
+  'b-flexibility-06': { view: 'front', ...hold(butterfly(0.7), butterfly(0.16)) },
+  // Shoulder stretch
+  'b-flexibility-07': {
+    view: 'front',
+    ...hold(
+      STAND_FACING,
+      { ...STAND_FACING, arms: [swing(84, 4, { spread: -40 }), swing(6, 20, { spread: 8 })] },
+      {
+        ...STAND_FACING,
+        twist: -16,
+        look: 16,
+        arms: [swing(80, 4, { spread: -52 }), swing(48, 108, { spread: 6 })],
+      },
+    ),
+  },
+  // Knee to chest
+  'b-flexibility-08': {
+    view: 'side',
+    ...hold(ON_BACK, {
+      ...ON_BACK,
+      legs: [swing(126, 122, { point: 30 }), LEGS_FLAT],
+      arms: [
+        holding('knee', [-2, -8, 8], [-0.3, -1, 0.5]),
+        holding('otherKnee', [-2, -8, 8], [-0.3, -1, 0.5]),
+      ],
+    }),
+  },
+  // Hamstring stretch
+  'b-flexibility-09': {
+    view: 'side',
+    chair: { front: 64, facing: -1 },
+    ...hold(HEEL_ON_CHAIR, {
+      ...HEEL_ON_CHAIR,
+      lean: 44,
+      curl: 4,
+      nod: -10,
+      arms: [holding('knee', [4, 12, 6]), holding('otherKnee', [4, 12, 6])],
+    }),
+  },
+  // Chest opener
+  'b-flexibility-10': {
+    view: 'side',
+    ...hold(
+      { ...STAND, arms: swing(-28, 30, { spread: -8 }) },
+      { ...STAND, lean: 5, curl: -22, nod: -8, arms: swing(-66, 0, { spread: -13 }) },
+    ),
+  },
+  // Neck stretch
+  'b-flexibility-11': {
+    view: 'front',
+    ...hold(
+      STAND_FACING,
+      { ...STAND_FACING, arms: [spread(122, 100), ARMS_BY_SIDES] },
+      { ...STAND_FACING, bend: 3, cock: 34, arms: [HAND_ON_HEAD, spread(20)] },
+    ),
+  },
+  // Arm circles
+  'b-flexibility-12': {
+    view: 'side',
+    beats: [circling(0, 8), circling(90, 4), circling(180, 14), circling(270, 40)],
+    keys: [1, 2, 3],
+    still: 1.45,
+  },
+};
