@@ -35,7 +35,7 @@ const HEEL_ON_CHAIR: Pose = {
   legs: [straight(foot(75, { up: 44, pitch: -58 })), STANDING_LEG],
   arms: HANDS_ON_HIPS_FROM_SIDE,
 };
-const HAND_ON_HEAD = holding('head', [0, 17.5, -1], [0, 0.4, 1]);
+const HAND_ON_HEAD = holding('head', [0, 20, -2], [0, 0.4, 1]);
 const circling = (angle: number, out: number) =>
   via({ ...STAND, arms: swing(angle, 0, { spread: out }) }, 0.65);
 
@@ -98,12 +98,12 @@ export const FLEXIBILITY: Record<string, Figure> = {
     view: 'front',
     ...hold(
       STAND_FACING,
-      { ...STAND_FACING, arms: [swing(84, 4, { spread: -40 }), swing(6, 20, { spread: 8 })] },
+      { ...STAND_FACING, arms: [swing(70, 4, { spread: -40 }), swing(6, 20, { spread: 8 })] },
       {
         ...STAND_FACING,
         twist: -16,
         look: 16,
-        arms: [swing(80, 4, { spread: -52 }), swing(48, 108, { spread: 6 })],
+        arms: [swing(72, 4, { spread: -52 }), swing(44, 114, { spread: 2, twist: 14 })],
       },
     ),
   },

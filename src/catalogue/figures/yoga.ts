@@ -91,8 +91,8 @@ export const YOGA: Record<string, Figure> = {
     view: 'side',
     ...hold(STAND, {
       hip: [-22, 63],
-      lean: 38,
-      curl: -12,
+      lean: 34,
+      curl: -14,
       nod: -8,
       legs: foot(0),
       arms: swing(154),

@@ -29,9 +29,9 @@ export const SPINE_LENGTH = 48;
 
 /** Slices of the trunk from hips to shoulders: two balls of `radius`, `offset` either side. */
 export const TRUNK = [
-  { radius: 10.7, offset: 5.6, swell: 0 },
-  { radius: 10.5, offset: 4.5, swell: 0.2 },
-  { radius: 10.4, offset: 3.7, swell: 0.6 },
+  { radius: 10.7, offset: 6.6, swell: 0 },
+  { radius: 10.5, offset: 5.3, swell: 0.2 },
+  { radius: 10.4, offset: 4, swell: 0.6 },
   { radius: 10.6, offset: 3.8, swell: 1 },
   { radius: 10.9, offset: 4.4, swell: 1.2 },
   { radius: 10.4, offset: 6.2, swell: 1 },

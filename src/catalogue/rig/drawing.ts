@@ -42,10 +42,12 @@ function trunkBalls({ spine, hips, breath }: Skeleton) {
   });
 }
 
-/** The skull, and a bun of hair that shows which way it faces. */
-const headBalls = ({ head }: Skeleton): [Ball, Ball] => [
+/** The skull, then a bun of hair and a nose, which show the way it faces. */
+const headBalls = ({ head }: Skeleton): [Ball, Ball, Ball, Ball] => [
   { centre: head.origin, radius: HEAD.radius },
   { centre: pointIn(head, [-7, 11, 0]), radius: 4.6 },
+  { centre: pointIn(head, [6.5, -0.5, 0]), radius: 4.8 },
+  { centre: pointIn(head, [11.3, -2.6, 0]), radius: 1.9 },
 ];
 
 /** The balls whose outline is the figure. */
@@ -73,29 +75,36 @@ function limbLayers(discs: Disc[]): Layer[] {
   ];
 }
 
+function headLayers(skeleton: Skeleton, camera: Camera): Layer[] {
+  const outline = (extra: number) => {
+    const disc = ({ centre, radius }: Ball) => camera.project(centre, radius + extra);
+    const [skull, bun, bridge, noseTip] = headBalls(skeleton);
+    return circle(disc(skull)) + circle(disc(bun)) + capsule(disc(bridge), disc(noseTip));
+  };
+  return [
+    { ink: 'gap', path: outline(GAP) },
+    { ink: 'body', path: outline(0) },
+  ];
+}
+
 /** Back to front, with the head whole on top. A camera always gives the same inks in the same order. */
 export function drawSkeleton(skeleton: Skeleton, camera: Camera): Layer[] {
   const project = ({ centre, radius }: Ball) => camera.project(centre, radius);
   const discsOf = (bones: Bones, build: LimbBuild) => limbBalls(bones, build).map(project);
-  const { legs, arms, head, hips } = skeleton;
+  const { legs, arms, hips } = skeleton;
 
   const trunk: Layer = {
     ink: 'body',
     path: sheet(trunkBalls(skeleton).map(([right, left]) => [project(right), project(left)])),
   };
-  const [skull, bun] = headBalls(skeleton);
-  const nose = capsule(
-    camera.project(pointIn(head, [6.5, -0.5, 0]), 4.8),
-    camera.project(pointIn(head, [11.3, -2.6, 0]), 1.9),
-  );
-  const face: Layer[] = [
-    { ink: 'gap', path: circle(widen(project(skull))) + circle(widen(project(bun))) },
-    { ink: 'body', path: circle(project(skull)) + circle(project(bun)) + nose },
-  ];
+  const face = headLayers(skeleton, camera);
 
   if (camera.hasFarSide) {
+    const far = chain(discsOf(legs[1], LEG)) + chain(discsOf(arms[1], ARM));
     return [
-      { ink: 'far', path: chain(discsOf(legs[1], LEG)) + chain(discsOf(arms[1], ARM)) },
+      // Far limbs are translucent, and a mat would show through them.
+      ...(camera.looksDown ? [{ ink: 'gap', path: far } as const] : []),
+      { ink: 'far', path: far },
       trunk,
       ...limbLayers(discsOf(legs[0], LEG)),
       ...limbLayers(discsOf(arms[0], ARM)),

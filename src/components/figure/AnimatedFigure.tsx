@@ -20,11 +20,14 @@ interface Props extends Colors {
   paused?: boolean;
   /** Shows the other side, for the second half of a one-sided exercise. */
   mirrored?: boolean;
+  /** Fits the largest circle inside the parent, with no padding needed, instead of its box. */
+  round?: boolean;
 }
 
 interface PartProps {
   figure: Figure;
   colors: Colors;
+  round: boolean;
   style: StyleProp<ViewStyle>;
 }
 
@@ -42,7 +45,7 @@ function MovingPath({
   return <AnimatedPath animatedProps={animatedProps} {...paint} />;
 }
 
-function Loop({ figure, colors, style, paused }: PartProps & { paused: boolean }) {
+function Loop({ figure, colors, paused, ...frame }: PartProps & { paused: boolean }) {
   const film = useMemo(() => createFilm(figure), [figure]);
   const opening = useMemo(() => film.layersAt(0), [film]);
   const paths = useSharedValue(opening.map(({ path }) => path));
@@ -61,7 +64,7 @@ function Loop({ figure, colors, style, paused }: PartProps & { paused: boolean }
   }, [film, paths, paused]);
 
   return (
-    <Canvas box={film.box} style={style}>
+    <Canvas box={film.box} {...frame}>
       <Layers layers={film.behind} colors={colors} />
       {opening.map(({ ink }, index) => (
         <MovingPath key={index} paths={paths} index={index} {...paintOf(ink, colors)} />
@@ -71,10 +74,10 @@ function Loop({ figure, colors, style, paused }: PartProps & { paused: boolean }
   );
 }
 
-function KeyPoses({ figure, colors, style }: PartProps) {
+function KeyPoses({ figure, colors, ...frame }: PartProps) {
   const { box, layers } = useMemo(() => keyStrip(figure), [figure]);
   return (
-    <Canvas box={box} style={style}>
+    <Canvas box={box} {...frame}>
       <Layers layers={layers} colors={colors} />
     </Canvas>
   );
@@ -85,12 +88,18 @@ export const AnimatedFigure = memo(function AnimatedFigure({
   exerciseId,
   paused = false,
   mirrored = false,
+  round = false,
   ...colors
 }: Props) {
   const isMotionReduced = useReducedMotion();
   const figure = FIGURES.get(exerciseId);
   if (!figure) return null;
-  const part = { figure, colors, style: [StyleSheet.absoluteFill, mirrored && styles.mirrored] };
+  const part = {
+    figure,
+    colors,
+    round,
+    style: [StyleSheet.absoluteFill, mirrored && styles.mirrored],
+  };
   return isMotionReduced ? (
     <KeyPoses {...part} />
   ) : (
