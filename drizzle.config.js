@@ -1,0 +1,6 @@
+module.exports = {
+  dialect: 'sqlite',
+  driver: 'expo',
+  schema: './src/data/schema.ts',
+  out: './src/data/migrations',
+};
