@@ -1,0 +1,12 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+export function onAppStateChange(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+const isInForeground = () => AppState.currentState !== 'background';
+
+export const useIsInForeground = (): boolean =>
+  useSyncExternalStore(onAppStateChange, isInForeground);

@@ -1,0 +1,81 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { Icon } from './icon';
+import { Text } from './Text';
+import { useTheme, type ThemeColor } from './theme';
+import { radius, space } from './tokens';
+import { Touchable } from './Touchable';
+
+const LOOKS = {
+  /** One for each screen or dialog. */
+  primary: { face: 'primary', ink: 'onPrimary' },
+  secondary: { face: 'well', ink: 'text' },
+  quiet: { face: null, ink: 'muted' },
+  danger: { face: 'danger', ink: 'onDanger' },
+  quietDanger: { face: null, ink: 'danger' },
+} satisfies Record<string, { face: ThemeColor | null; ink: ThemeColor }>;
+
+const LIP = 5;
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof LOOKS;
+  icon?: Icon;
+  disabled?: boolean;
+  testID?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({ variant = 'secondary', icon: Glyph, style, ...rest }: Props) {
+  const theme = useTheme();
+  const { face, ink } = LOOKS[variant];
+  const isPrimary = variant === 'primary';
+  return (
+    <Touchable
+      role="button"
+      style={[
+        styles.button,
+        isPrimary && [styles.lip, { backgroundColor: theme.primaryLip }],
+        style,
+      ]}
+      pressedStyle={isPrimary ? [styles.sunk, { backgroundColor: 'transparent' }] : undefined}
+      {...rest}
+    >
+      <View
+        style={[styles.face, isPrimary && styles.tall, face && { backgroundColor: theme[face] }]}
+      >
+        {Glyph && <Glyph color={theme[ink]} size={isPrimary ? 22 : 18} strokeWidth={2.75} />}
+        <Text variant={isPrimary ? 'heading' : 'label'} color={ink} centered>
+          {rest.label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Buttons side by side, which stack when their labels need the room. Give each `buttonInRow`. */
+export function ButtonRow({ children }: { children: React.ReactNode }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: radius.lg + LIP, maxWidth: '100%' },
+  lip: { paddingBottom: LIP },
+  sunk: { transform: [{ translateY: LIP }] },
+  face: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.lg + LIP,
+  },
+  tall: { minHeight: 52, paddingHorizontal: space.xl },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  inRow: { flexGrow: 1, minWidth: '40%' },
+});
+
+export const buttonInRow = styles.inRow;

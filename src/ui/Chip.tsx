@@ -1,0 +1,45 @@
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { Icon } from './icon';
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { radius, space } from './tokens';
+import { Touchable } from './Touchable';
+
+interface Props {
+  role: 'radio' | 'checkbox';
+  label: string;
+  checked: boolean;
+  onPress: () => void;
+  icon?: Icon;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Chip({ checked, icon: Glyph, style, ...rest }: Props) {
+  const theme = useTheme();
+  const ink = checked ? 'onSelected' : 'text';
+  return (
+    <Touchable
+      aria-checked={checked}
+      style={[styles.chip, { backgroundColor: checked ? theme.selected : theme.well }, style]}
+      {...rest}
+    >
+      {Glyph && <Glyph color={theme[ink]} size={18} strokeWidth={2.5} />}
+      <Text variant="label" color={ink} centered>
+        {rest.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs + space.xxs,
+    maxWidth: '100%',
+    paddingHorizontal: space.md + space.xxs,
+    borderRadius: radius.lg,
+  },
+});

@@ -1,0 +1,42 @@
+import { useLingui } from '@lingui/react/macro';
+import { useLocale } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { MIN_TARGET, space } from './tokens';
+
+interface Props {
+  title: string;
+  subtitle?: ReactNode;
+  onBack?: () => void;
+  action?: ReactNode;
+}
+
+/** A header never scrolls away, so its text may not grow to fill a small screen. */
+export const HEADER_MAX_SCALE = 1.35;
+
+export function Header({ title, subtitle, onBack, action }: Props) {
+  const { t } = useLingui();
+  const BackArrow = useLocale().direction === 'rtl' ? ArrowRight : ArrowLeft;
+  return (
+    <View style={styles.header}>
+      {onBack && <IconButton icon={BackArrow} label={t`Back`} onPress={onBack} />}
+      <View style={styles.words}>
+        <Text variant={onBack ? 'heading' : 'title'} headingLevel={1} maxScale={HEADER_MAX_SCALE}>
+          {title}
+        </Text>
+        {subtitle}
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+  words: { flex: 1, minHeight: MIN_TARGET, justifyContent: 'center' },
+});

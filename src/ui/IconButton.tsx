@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+
+import type { Icon } from './icon';
+import { useTheme, type ThemeColor } from './theme';
+import { radius } from './tokens';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const LOOKS = {
+  primary: { face: 'primary', ink: 'onPrimary' },
+  secondary: { face: 'well', ink: 'text' },
+  selected: { face: 'selected', ink: 'onSelected' },
+  quiet: { face: null, ink: 'muted' },
+} satisfies Record<string, { face: ThemeColor | null; ink: ThemeColor }>;
+
+interface Props extends Omit<TouchableProps, 'role' | 'children'> {
+  icon: Icon;
+  variant?: keyof typeof LOOKS;
+}
+
+export function IconButton({ icon: Glyph, variant = 'secondary', style, ...rest }: Props) {
+  const theme = useTheme();
+  const { face, ink } = LOOKS[variant];
+  return (
+    <Touchable
+      role="button"
+      style={[styles.button, face && { backgroundColor: theme[face] }, style]}
+      {...rest}
+    >
+      <Glyph color={theme[ink]} size={22} strokeWidth={2.5} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from './Chip';
+import type { Icon } from './icon';
+import { Text } from './Text';
+import { space } from './tokens';
+
+interface Props<T> {
+  label: string;
+  options: readonly { value: T; label: string; icon?: Icon }[];
+  value: T | undefined;
+  onChange: (value: T) => void;
+}
+
+export function RadioGroup<T>({ label, options, value, onChange }: Props<T>) {
+  return (
+    <View style={styles.group}>
+      <Text variant="label">{label}</Text>
+      <View role="radiogroup" aria-label={label} style={styles.options}>
+        {options.map((option) => (
+          <Chip
+            key={option.label}
+            role="radio"
+            label={option.label}
+            icon={option.icon}
+            checked={option.value === value}
+            onPress={() => option.value !== value && onChange(option.value)}
+            style={styles.option}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: space.sm },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  option: { flexGrow: 1 },
+});

@@ -1,0 +1,69 @@
+import { useId, type Ref } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputInstance,
+  type TextInputProps,
+} from 'react-native';
+
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { MIN_TARGET, radius, space, textVariants } from './tokens';
+import { fontStyle } from './typography';
+import { useAnnouncement } from './useAnnouncement';
+
+interface Props extends TextInputProps {
+  label: string;
+  /** For a field, such as search, whose placeholder says it all. */
+  isLabelHidden?: boolean;
+  error?: string;
+  ref?: Ref<TextInputInstance>;
+}
+
+const { font, size, lineHeight } = textVariants.body;
+
+export function TextField({ label, isLabelHidden, error, style, ...rest }: Props) {
+  const theme = useTheme();
+  const errorId = useId();
+  useAnnouncement(error);
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && <Text variant="label">{label}</Text>}
+      <TextInput
+        aria-label={label}
+        {...(error && { 'aria-invalid': true, 'aria-describedby': errorId })}
+        placeholderTextColor={theme.muted}
+        style={[
+          styles.input,
+          fontStyle(font, size, lineHeight),
+          {
+            color: theme.text,
+            backgroundColor: theme.surface,
+            borderColor: error ? theme.danger : theme.outline,
+          },
+          rest.multiline && styles.multiline,
+          style,
+        ]}
+        {...rest}
+      />
+      {error && (
+        <Text id={errorId} role="alert" variant="caption" color="danger">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs + space.xxs },
+  input: {
+    minHeight: MIN_TARGET,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderWidth: 1.5,
+    borderRadius: radius.md,
+  },
+  multiline: { minHeight: 104, paddingTop: space.md, textAlignVertical: 'top' },
+});

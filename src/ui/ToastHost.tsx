@@ -1,0 +1,87 @@
+import { useEffect, useId, useSyncExternalStore } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './Text';
+import { useTheme } from './theme';
+import { dismissToast, useToast } from './toast';
+import { MIN_TARGET, radius, space } from './tokens';
+import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+
+const hosts: string[] = [];
+const listeners = new Set<() => void>();
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+function useIsNewestHost(): boolean {
+  const id = useId();
+  useEffect(() => {
+    hosts.push(id);
+    listeners.forEach((listener) => listener());
+    return () => {
+      hosts.splice(hosts.indexOf(id), 1);
+      listeners.forEach((listener) => listener());
+    };
+  }, [id]);
+  return useSyncExternalStore(subscribe, () => hosts[hosts.length - 1] === id);
+}
+
+/**
+ * Shows the toast at the foot of its parent. A phone draws modals over the root view, so every
+ * screen and dialog has a host, and the one that appeared last does the showing.
+ */
+export function ToastHost() {
+  const theme = useTheme();
+  const toast = useToast();
+  const shown = useIsNewestHost() ? toast : null;
+  useAnnouncement(shown?.message);
+  if (!shown) return null;
+  const { message, action } = shown;
+  return (
+    <View style={[styles.toast, { backgroundColor: theme.selected }]}>
+      <Text role="alert" variant="label" color="onSelected" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          role="button"
+          label={action.label}
+          style={styles.action}
+          onPress={() => {
+            dismissToast();
+            action.onPress();
+          }}
+        >
+          <Text variant="label" color="onSelected" style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    start: space.lg,
+    end: space.lg,
+    bottom: space.sm,
+    minHeight: MIN_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.md,
+    pointerEvents: 'box-none',
+  },
+  message: {
+    flex: 1,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    pointerEvents: 'none',
+  },
+  action: { justifyContent: 'center', paddingHorizontal: space.lg },
+  actionLabel: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { MIN_TARGET } from './tokens';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  role: 'button' | 'radio' | 'checkbox' | 'switch' | 'tab';
+  /** The accessible name. */
+  label: string;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+  pressedStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+const TARGET = { minHeight: MIN_TARGET, minWidth: MIN_TARGET };
+const DIMMED = { opacity: 0.6 };
+const DISABLED = { opacity: 0.45 };
+
+/** The base of every control: it has a role, a name, a thumb's size and a pressed look. */
+export function Touchable({ label, style, pressedStyle = DIMMED, ...rest }: TouchableProps) {
+  // react-native-web lets Space press buttons only.
+  const spaceKey = Platform.OS === 'web' &&
+    rest.role !== 'button' && {
+      onKeyDown(event: { key: string; preventDefault: () => void }) {
+        if (event.key !== ' ' || rest.disabled) return;
+        event.preventDefault();
+        rest.onPress();
+      },
+    };
+  return (
+    <Pressable
+      aria-label={label}
+      style={({ pressed }) => [TARGET, style, pressed && pressedStyle, rest.disabled && DISABLED]}
+      {...(spaceKey as object)}
+      {...rest}
+    />
+  );
+}

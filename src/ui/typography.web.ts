@@ -1,0 +1,33 @@
+import { useWindowDimensions, type TextStyle } from 'react-native';
+
+import { fonts } from './tokens';
+
+const DEFAULT_REM = 16;
+
+/** In rem, since pixels ignore the browser's text size. */
+export function fontStyle(
+  font: keyof typeof fonts,
+  size: number,
+  lineHeight: number,
+  maxScale?: number,
+): TextStyle {
+  const rem = `${size / DEFAULT_REM}rem`;
+  const css = {
+    fontFamily: `${fonts[font]}, system-ui, sans-serif`,
+    fontSize: maxScale ? `min(${rem}, ${size * maxScale}px)` : rem,
+    lineHeight: String(lineHeight),
+  };
+  return css as unknown as TextStyle;
+}
+
+const scales = new WeakMap<object, number>();
+
+export function useFontScale(): number {
+  // Reading a computed style can force a layout, so it is read once for each window size.
+  const dimensions = useWindowDimensions();
+  const scale =
+    scales.get(dimensions) ??
+    parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_REM;
+  scales.set(dimensions, scale);
+  return scale;
+}
