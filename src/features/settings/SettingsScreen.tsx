@@ -1,0 +1,9 @@
+import { useLingui } from '@lingui/react/macro';
+
+import { Header } from '@/ui/Header';
+import { Screen } from '@/ui/Screen';
+
+export function SettingsScreen() {
+  const { t } = useLingui();
+  return <Screen header={<Header title={t`Settings`} />} />;
+}

@@ -1,0 +1,55 @@
+import { memo } from 'react';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { CATEGORY_LOOKS } from '@/components/categories';
+import { segmentAngle } from '@/domain/spin';
+import { slotState, type Slot } from '@/domain/wheel';
+import { bulbsPath, centredViewBox } from '@/ui/polar';
+import { useTheme } from '@/ui/theme';
+import { palette } from '@/ui/tokens';
+
+import { wedgePath, wheelGeometry } from './geometry';
+
+const BULBS = 24;
+
+/** Rim, bulbs and segments. Drawn once: a spin turns the view that holds it. */
+export const WheelFace = memo(function WheelFace({
+  slots,
+  diameter,
+}: {
+  slots: Slot[];
+  diameter: number;
+}) {
+  const theme = useTheme();
+  const { radius, rimWidth, faceRadius } = wheelGeometry(diameter, slots.length);
+  const bulbDistance = radius - rimWidth / 2;
+  return (
+    <Svg aria-hidden width={diameter} height={diameter} viewBox={centredViewBox(diameter)}>
+      <Circle r={radius} fill={theme.rim} />
+      <Path d={bulbsPath(BULBS, bulbDistance, rimWidth * 0.4)} fill={palette.gold} opacity={0.3} />
+      <Path d={bulbsPath(BULBS, bulbDistance, rimWidth * 0.23)} fill={palette.bulb} />
+      {slots.map((slot) => {
+        const fills = {
+          open: CATEGORY_LOOKS[slot.category].color,
+          done: theme.spent,
+          unavailable: theme.ground,
+        };
+        return (
+          // The outline keeps neighbours of one colour apart.
+          <Path
+            key={slot.position}
+            d={wedgePath(
+              segmentAngle(slot.position - 0.5, slots.length),
+              segmentAngle(slot.position + 0.5, slots.length),
+              faceRadius,
+            )}
+            fill={fills[slotState(slot)]}
+            stroke={theme.rim}
+            strokeWidth={2.5}
+            strokeLinejoin="round"
+          />
+        );
+      })}
+    </Svg>
+  );
+});

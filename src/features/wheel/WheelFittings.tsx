@@ -1,0 +1,62 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { centredViewBox, pointAt } from '@/ui/polar';
+import { useTheme } from '@/ui/theme';
+import { palette } from '@/ui/tokens';
+
+import { wheelGeometry } from './geometry';
+
+/** How far the pointer stands above the rim, as a share of the diameter. */
+export const POINTER_OVERHANG = 0.04;
+
+const starPath = (radius: number): string =>
+  `M${Array.from({ length: 10 }, (_, corner) => {
+    const { x, y } = pointAt(corner * 36, corner % 2 ? radius * 0.5 : radius);
+    return `${x} ${y}`;
+  }).join('L')}Z`;
+
+/** The parts that stand still: the hub and the pointer. */
+export const WheelFittings = memo(function WheelFittings({ diameter }: { diameter: number }) {
+  const theme = useTheme();
+  const { hubRadius } = wheelGeometry(diameter, 0);
+  const hubSize = hubRadius * 2;
+  return (
+    <View aria-hidden style={styles.fittings}>
+      <Svg width={hubSize} height={hubSize} viewBox={centredViewBox(hubSize)}>
+        <Circle r={hubRadius} fill={theme.rim} />
+        <Path
+          d={starPath(hubRadius * 0.56)}
+          fill={palette.gold}
+          stroke={palette.gold}
+          strokeWidth={3}
+          strokeLinejoin="round"
+        />
+      </Svg>
+      <View testID="wheel-pointer" style={[styles.pointer, { top: -diameter * POINTER_OVERHANG }]}>
+        <Svg width={diameter * 0.1} height={diameter * 0.125} viewBox="0 0 32 40">
+          <Path
+            d="M16 38 4.6 20.5A13 13 0 1 1 27.4 20.5Z"
+            fill={theme.primary}
+            stroke={theme.ground}
+            strokeWidth={2.5}
+            strokeLinejoin="round"
+          />
+          <Circle cx={16} cy={14.5} r={4.5} fill={theme.onPrimary} />
+        </Svg>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  fittings: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  pointer: { position: 'absolute' },
+});

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Direction } from '@/domain/spin';
+import type { Slot } from '@/domain/wheel';
+import { COLUMN_WIDTH, space } from '@/ui/tokens';
+
+import { SpinningWheel } from './SpinningWheel';
+import { POINTER_OVERHANG } from './WheelFittings';
+
+/** Below this the labels would be too short to read, so the screen scrolls instead. */
+const MIN_DIAMETER = 264;
+const HEIGHT_PER_DIAMETER = 1 + POINTER_OVERHANG;
+
+interface Props {
+  slots: Slot[];
+  onFling: (direction: Direction) => void;
+}
+
+/** Gives the wheel all the room that there is. */
+export function WheelStage({ slots, onFling }: Props) {
+  const widest = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * space.sm;
+  const [fitted, setFitted] = useState(widest);
+  return (
+    <View
+      style={[styles.stage, { maxHeight: widest * HEIGHT_PER_DIAMETER }]}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A browser reports a screen that is out of sight as having no size.
+        if (layout.width > 0)
+          setFitted(Math.min(layout.width, layout.height / HEIGHT_PER_DIAMETER));
+      }}
+    >
+      {/* Out of the flow, so that the wheel's size cannot feed back into the room measured. */}
+      <View style={styles.wheel}>
+        <SpinningWheel slots={slots} diameter={Math.floor(fitted)} onFling={onFling} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    flexGrow: 1,
+    minHeight: MIN_DIAMETER * HEIGHT_PER_DIAMETER,
+    marginHorizontal: -space.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  wheel: { position: 'absolute' },
+});

@@ -1,0 +1,60 @@
+import { I18nProvider } from '@lingui/react';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { useSurroundings, watchSurroundings } from '@/hooks/surroundings';
+import { ErrorBoundary } from '@/ui/ErrorBoundary';
+import { useTheme } from '@/ui/theme';
+import { useFontsSettled } from '@/ui/useFonts';
+
+import { activateLocale, i18n } from './i18n';
+import { Navigation } from './Navigation';
+import { FailureNotice, OpenElsewhereNotice } from './Notice';
+import { ServicesProvider } from './ServicesProvider';
+import { useLaunch } from './useLaunch';
+
+function Launcher({ onRetry }: { onRetry: () => void }) {
+  const launch = useLaunch();
+  const areFontsSettled = useFontsSettled();
+  if (!areFontsSettled) return null;
+  switch (launch.status) {
+    case 'opening':
+      return null;
+    case 'openElsewhere':
+      return <OpenElsewhereNotice />;
+    case 'failed':
+      return <FailureNotice error={launch.error} onRetry={onRetry} />;
+    case 'ready':
+      return (
+        <ServicesProvider services={launch.services}>
+          <Navigation />
+        </ServicesProvider>
+      );
+  }
+}
+
+export function App() {
+  const theme = useTheme();
+  const surroundings = useSurroundings();
+  const [attempt, setAttempt] = useState(0);
+  const retry = () => setAttempt(attempt + 1);
+  useEffect(watchSurroundings, []);
+  useLayoutEffect(() => activateLocale(surroundings), [surroundings]);
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.ground }}>
+      <SafeAreaProvider>
+        <StatusBar style="auto" />
+        <I18nProvider i18n={i18n}>
+          <ErrorBoundary
+            key={attempt}
+            fallback={(error) => <FailureNotice error={error} onRetry={retry} />}
+          >
+            <Launcher onRetry={retry} />
+          </ErrorBoundary>
+        </I18nProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,67 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useCallback, useEffect } from 'react';
+
+import { ExerciseScreen } from '@/features/exercises/ExerciseScreen';
+import { DayScreen } from '@/features/statistics/DayScreen';
+import { TimerScreen } from '@/features/timer/TimerScreen';
+import type { RootRoutes } from '@/hooks/routes';
+import { useServices, useWorkout } from '@/hooks/services';
+import { checkSurroundings, useSurroundings } from '@/hooks/surroundings';
+import { useTheme } from '@/ui/theme';
+
+import { hideSplash } from './splash';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+export function Navigation() {
+  const theme = useTheme();
+  const { isRightToLeft } = useSurroundings();
+  const navigation = useNavigationContainerRef<RootRoutes>();
+  const { workout } = useServices();
+  const isTimerOpen = useWorkout((state) => state.matches('timer'));
+
+  // The machine alone decides whether the timer shows, so no way of navigating can drop it.
+  const followMachine = useCallback(() => {
+    if (!navigation.isReady()) return;
+    const isOpen = workout.getSnapshot().matches('timer');
+    const isShown = navigation.getCurrentRoute()?.name === 'Timer';
+    if (isOpen && !isShown) navigation.navigate('Timer');
+    if (isShown && !isOpen) navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Wheel' }));
+  }, [navigation, workout]);
+  useEffect(followMachine, [followMachine, isTimerOpen]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      direction={isRightToLeft ? 'rtl' : 'ltr'}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: theme.ground } }}
+      documentTitle={{ enabled: false }}
+      onReady={() => {
+        followMachine();
+        hideSplash();
+      }}
+      onStateChange={() => {
+        followMachine();
+        checkSurroundings();
+      }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Exercise" component={ExerciseScreen} />
+        <Stack.Screen name="Day" component={DayScreen} />
+        <Stack.Screen
+          name="Timer"
+          component={TimerScreen}
+          options={{ presentation: 'fullScreenModal', gestureEnabled: false }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

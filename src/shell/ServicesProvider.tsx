@@ -1,0 +1,47 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { ServicesContext, type Services } from '@/hooks/services';
+import { checkSurroundings, useSurroundings } from '@/hooks/surroundings';
+import { showWriteFailure } from '@/hooks/useWrite';
+
+// The database is on the device and tells of each change, so nothing expires or waits for a network.
+const createQueryClient = () =>
+  new QueryClient({
+    defaultOptions: {
+      queries: { staleTime: Infinity, networkMode: 'always', retry: false, throwOnError: true },
+    },
+  });
+
+export function ServicesProvider({
+  services,
+  children,
+}: {
+  services: Services;
+  children: ReactNode;
+}) {
+  const { database, workout } = services;
+  const [queryClient] = useState(createQueryClient);
+  const { today } = useSurroundings();
+
+  useEffect(() => {
+    const stopListening = database.onChange(() => void queryClient.invalidateQueries());
+    const failures = workout.on('writeFailed', showWriteFailure);
+    // A log must not be shown against a date that has gone by.
+    const logs = workout.on('logged', checkSurroundings);
+    return () => {
+      stopListening();
+      failures.unsubscribe();
+      logs.unsubscribe();
+      queryClient.clear();
+    };
+  }, [database, workout, queryClient]);
+
+  useEffect(() => workout.send({ type: 'REFRESH' }), [workout, today]);
+
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </ServicesContext>
+  );
+}

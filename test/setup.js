@@ -1,0 +1,68 @@
+import * as fc from 'fast-check';
+
+import { phone } from './support/phone';
+import { storage } from './support/storage';
+
+fc.configureGlobal({ seed: 20_260_329 });
+
+jest.mock('../node_modules/expo-sqlite/build/ExpoSQLite', () => ({
+  __esModule: true,
+  default: require('./support/storage').nativeModule,
+}));
+// It dials Metro.
+jest.mock('../node_modules/expo-sqlite/build/SQLiteDevToolsClient');
+
+jest.mock('expo-localization', () => {
+  const { phone } = require('./support/phone');
+  return { getLocales: () => [phone], getCalendars: () => [phone] };
+});
+
+jest.mock('expo-audio', () => {
+  const { phone } = require('./support/phone');
+  return {
+    setAudioModeAsync: async (mode) => void (phone.audioMode = mode),
+    createAudioPlayer: (source) => ({
+      seekTo: async () => {},
+      play: () => phone.audio.push({ source, mode: phone.audioMode?.interruptionMode }),
+    }),
+  };
+});
+
+jest.mock('expo-haptics', () => {
+  const { phone } = require('./support/phone');
+  const record = (call) => async () => void phone.haptics.push({ call, at: Date.now() });
+  const calls = [
+    'selectionAsync',
+    'impactAsync',
+    'notificationAsync',
+    'performAndroidHapticsAsync',
+  ];
+  return {
+    ...jest.requireActual('expo-haptics'),
+    ...Object.fromEntries(calls.map((call) => [call, record(call)])),
+  };
+});
+
+jest.mock('expo-keep-awake', () => {
+  const { phone } = require('./support/phone');
+  return {
+    activateKeepAwakeAsync: async () => void (phone.isAwake = true),
+    deactivateKeepAwake: async () => void (phone.isAwake = false),
+  };
+});
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// There is no UI runtime under Jest, and gesture handler asks for it on import.
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets'),
+  getUIRuntimeHolder: () => ({}),
+}));
+
+beforeEach(() => {
+  storage.reset();
+  phone.reset();
+});
