@@ -22,7 +22,7 @@ import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { changePreferences } from '@/workout/wheelActions';
 
-const LONGEST_TIMES = [1, 2, 3, 5];
+const LONGEST_TIMES = [1, 2, 3];
 const TAG_FILTERS = ['onlyQuiet', 'onlyStanding', 'onlyEasyOnKnees'] as const;
 
 interface Props {

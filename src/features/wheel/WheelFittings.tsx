@@ -35,15 +35,13 @@ export const WheelFittings = memo(function WheelFittings({ diameter }: { diamete
         />
       </Svg>
       <View testID="wheel-pointer" style={[styles.pointer, { top: -diameter * POINTER_OVERHANG }]}>
-        <Svg width={diameter * 0.1} height={diameter * 0.125} viewBox="0 0 32 40">
+        <Svg width={diameter * 0.12} height={diameter * 0.11} viewBox="0 0 36 33">
           <Path
-            d="M16 38 4.6 20.5A13 13 0 1 1 27.4 20.5Z"
+            d="M7 2H29Q36 2 32.5 8L21 29Q18 34 15 29L3.5 8Q0 2 7 2Z"
             fill={theme.primary}
             stroke={theme.ground}
             strokeWidth={2.5}
-            strokeLinejoin="round"
           />
-          <Circle cx={16} cy={14.5} r={4.5} fill={theme.onPrimary} />
         </Svg>
       </View>
     </View>

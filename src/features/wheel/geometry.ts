@@ -16,7 +16,7 @@ export function wheelGeometry(diameter: number, slotCount: number) {
     iconSize,
     /** A label runs along its segment's middle, from the icon at the hub out to the rim. */
     labelStart: hubRadius + diameter * 0.034,
-    labelEnd: faceRadius - diameter * 0.014,
+    labelEnd: faceRadius - diameter * 0.02,
     fontSize: Math.max(12, diameter * (isCrowded ? 0.038 : 0.043)),
   };
 }
