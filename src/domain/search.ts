@@ -1,0 +1,16 @@
+import { nameKey } from './text';
+
+const ACCENT = /(?=\p{Mn})\p{Diacritic}/gu;
+
+/** Letters whose stroke Unicode cannot take off, and the apostrophes that phones put in for '. */
+const PLAIN: Record<string, string> = { Ø: 'O', Ł: 'L', Đ: 'D', '‘': "'", '’': "'", '-': ' ' };
+
+/** Text without case, accents or hyphens. A name matches when its key includes the query's. */
+export function searchKey(text: string): string {
+  // Upper case, since a lower-case sigma changes with its place in the word.
+  return nameKey(text)
+    .toUpperCase()
+    .normalize('NFD')
+    .replace(ACCENT, '')
+    .replace(/[ØŁĐ‘’-]/g, (character) => PLAIN[character] ?? character);
+}
