@@ -1,4 +1,4 @@
-import { count, eq } from 'drizzle-orm';
+import { and, count, eq } from 'drizzle-orm';
 
 import type { Exercise, ExerciseDetails } from '@/domain/exercise';
 import type { Filterable } from '@/domain/filters';
@@ -73,4 +73,14 @@ export async function setExerciseHidden(
     .update(exercises)
     .set({ isHidden, updatedAt: new Date(now).toISOString() })
     .where(eq(exercises.id, id));
+}
+
+/** Returns how many had been hidden. */
+export async function restoreBuiltIns(db: Sql, now: number): Promise<number> {
+  const restored = await db
+    .update(exercises)
+    .set({ isHidden: false, updatedAt: new Date(now).toISOString() })
+    .where(and(eq(exercises.isBuiltIn, true), eq(exercises.isHidden, true)))
+    .returning({ id: exercises.id });
+  return restored.length;
 }

@@ -1,0 +1,94 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import FerrisWheel from 'lucide-react-native/icons/ferris-wheel';
+import Volume from 'lucide-react-native/icons/volume-2';
+
+import { WEEKLY_GOALS, WHEEL_SIZES, type Preferences } from '@/domain/settings';
+import { useChangePreferences } from '@/hooks/useChangePreferences';
+import { useFormat } from '@/hooks/useFormat';
+import { RadioGroup } from '@/ui/RadioGroup';
+import { SwitchRow } from '@/ui/SwitchRow';
+import { Text } from '@/ui/Text';
+
+import { RestoreBuiltIns } from './RestoreBuiltIns';
+import { Section } from './Section';
+
+interface Props {
+  preferences: Preferences;
+}
+
+export function WheelSection({ preferences }: Props) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const change = useChangePreferences();
+  return (
+    <Section title={t`Your wheel`} icon={FerrisWheel}>
+      <RadioGroup
+        label={t`Wheel size`}
+        options={WHEEL_SIZES.map((value) => ({ value, label: format.number(value) }))}
+        value={preferences.wheelSize}
+        onChange={(wheelSize) => void change({ wheelSize })}
+      />
+      <RestoreBuiltIns />
+    </Section>
+  );
+}
+
+export function WeekSection({ preferences: { weekStart, weeklyGoal } }: Props) {
+  const { t } = useLingui();
+  const format = useFormat();
+  const change = useChangePreferences();
+  return (
+    <Section title={t`Your week`} icon={CalendarDays}>
+      <RadioGroup
+        label={t`Week start`}
+        options={
+          [
+            { value: 'locale', label: t`Device` },
+            { value: 'mon', label: t`Monday` },
+            { value: 'sun', label: t`Sunday` },
+          ] as const
+        }
+        value={weekStart}
+        onChange={(value) => void change({ weekStart: value })}
+      />
+      <RadioGroup
+        label={t`Weekly goal`}
+        options={WEEKLY_GOALS.map((value) => ({ value, label: format.number(value) }))}
+        value={weeklyGoal}
+        onChange={(value) => void change({ weeklyGoal: value })}
+      />
+      <Text variant="caption" color="muted">
+        {t`${plural(weeklyGoal, { one: '# active day a week', other: '# active days a week' })}`}
+      </Text>
+    </Section>
+  );
+}
+
+export function FeedbackSection({ preferences }: Props) {
+  const { t } = useLingui();
+  const change = useChangePreferences();
+  return (
+    <Section title={t`Sound and touch`} icon={Volume}>
+      <SwitchRow
+        label={t`Spin sound`}
+        hint={t`Clicks as the wheel turns`}
+        value={preferences.soundOn}
+        onChange={(soundOn) => void change({ soundOn })}
+      />
+      <SwitchRow
+        label={t`Haptics`}
+        hint={t`Taps you can feel, if your device has them`}
+        value={preferences.hapticsOn}
+        onChange={(hapticsOn) => void change({ hapticsOn })}
+      />
+      <SwitchRow
+        label={t`Timer cues`}
+        hint={t`A chime at the suggested time, and to switch sides`}
+        value={preferences.cuesOn}
+        onChange={(cuesOn) => void change({ cuesOn })}
+      />
+    </Section>
+  );
+}

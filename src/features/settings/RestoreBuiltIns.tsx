@@ -1,0 +1,36 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+
+import { restoreBuiltIns } from '@/data/exercises';
+import { useWrite } from '@/hooks/useWrite';
+import { device } from '@/platform/device';
+import { Button } from '@/ui/Button';
+import { Text } from '@/ui/Text';
+import { showToast } from '@/ui/toast';
+
+export function RestoreBuiltIns() {
+  const { t } = useLingui();
+  const write = useWrite();
+
+  async function restore() {
+    const result = await write((db) => restoreBuiltIns(db, device.now()));
+    if (!result.ok) return;
+    const restored = result.value;
+    showToast({
+      message: t`${plural(restored, {
+        0: 'No built-in exercise is hidden',
+        one: '# built-in exercise is back',
+        other: '# built-in exercises are back',
+      })}`,
+    });
+  }
+
+  return (
+    <>
+      <Text variant="caption" color="muted">
+        {t`Hid some of ours? Bring them all back.`}
+      </Text>
+      <Button label={t`Restore built-in exercises`} onPress={() => void restore()} />
+    </>
+  );
+}
