@@ -1,6 +1,6 @@
-import { and, count, eq } from 'drizzle-orm';
+import { and, count, eq, sql } from 'drizzle-orm';
 
-import type { Exercise, ExerciseDetails } from '@/domain/exercise';
+import type { Exercise, ExerciseDetails, ExerciseSummary } from '@/domain/exercise';
 import type { Filterable } from '@/domain/filters';
 import { nameKey } from '@/domain/text';
 
@@ -42,16 +42,23 @@ export async function readExercise(db: Sql, id: string): Promise<Exercise | null
   return exercise ?? null;
 }
 
+const summaryColumns = {
+  id: exercises.id,
+  name: exercises.name,
+  isBuiltIn: exercises.isBuiltIn,
+  ...filterableColumns,
+};
+
 export function readActiveExercises(db: Sql) {
+  return db.select(summaryColumns).from(exercises).where(isActive);
+}
+
+/** Hidden ones too, in the order they were added. */
+export function readAllExercises(db: Sql): Promise<ExerciseSummary[]> {
   return db
-    .select({
-      id: exercises.id,
-      name: exercises.name,
-      isBuiltIn: exercises.isBuiltIn,
-      ...filterableColumns,
-    })
+    .select({ ...summaryColumns, isHidden: exercises.isHidden })
     .from(exercises)
-    .where(isActive);
+    .orderBy(sql`rowid`);
 }
 
 /** Active exercises, counted by everything that a filter can ask about. */

@@ -28,3 +28,9 @@ export interface Exercise extends ExerciseDetails {
   createdAt: string;
   updatedAt: string;
 }
+
+/** What a list needs to know. */
+export type ExerciseSummary = Omit<
+  Exercise,
+  'description' | 'isOneSided' | 'createdAt' | 'updatedAt'
+>;

@@ -1,0 +1,51 @@
+import { and, eq } from 'drizzle-orm';
+
+import type { ExerciseDetails } from '@/domain/exercise';
+import { nameKey } from '@/domain/text';
+
+import type { Sql } from './database';
+import { newExerciseRow, readExercise } from './exercises';
+import { exercises, wheelSlots } from './schema';
+
+/** A name stays open to its holder, even if a later catalogue brought a built-in that shares it. */
+async function isNameTaken(db: Sql, id: string, details: ExerciseDetails): Promise<boolean> {
+  const holders = await db
+    .select({ id: exercises.id })
+    .from(exercises)
+    .where(
+      and(eq(exercises.category, details.category), eq(exercises.nameKey, nameKey(details.name))),
+    );
+  return holders.length > 0 && !holders.some((holder) => holder.id === id);
+}
+
+/** Creates the exercise or changes it. The caller picks the id, so saving twice makes one. */
+export async function saveCustomExercise(
+  db: Sql,
+  id: string,
+  details: ExerciseDetails,
+  now: number,
+): Promise<'saved' | 'nameTaken'> {
+  if ((await readExercise(db, id))?.isBuiltIn) throw new Error('A built-in cannot be edited');
+  if (await isNameTaken(db, id, details)) return 'nameTaken';
+  const row = newExerciseRow(id, details, now);
+  await db
+    .insert(exercises)
+    .values(row)
+    .onConflictDoUpdate({
+      target: exercises.id,
+      set: { ...details, nameKey: row.nameKey, updatedAt: row.updatedAt },
+    });
+  return 'saved';
+}
+
+/** Its logs stay, and so does its slot, under its latest name, until the next fill. */
+export async function deleteCustomExercise(db: Sql, id: string): Promise<void> {
+  const exercise = await readExercise(db, id);
+  if (!exercise) return;
+  if (exercise.isBuiltIn) throw new Error('A built-in cannot be deleted');
+  await db
+    .update(wheelSlots)
+    .set({ exerciseName: exercise.name, category: exercise.category })
+    .where(eq(wheelSlots.exerciseId, id));
+  await db.delete(exercises).where(eq(exercises.id, id));
+}

@@ -1,0 +1,53 @@
+import { useLingui } from '@lingui/react/macro';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { CATEGORY_LOOKS } from '@/components/categories';
+import { CATEGORIES, type Category } from '@/domain/category';
+import { Chip } from '@/ui/Chip';
+import { COLUMN_WIDTH, space } from '@/ui/tokens';
+
+interface Props {
+  value: Category | null;
+  onChange: (category: Category | null) => void;
+}
+
+export function CategoryFilter({ value, onChange }: Props) {
+  const { t } = useLingui();
+  // A wide window is likely to have a mouse, which cannot swipe.
+  const wraps = useWindowDimensions().width > COLUMN_WIDTH;
+  const chips = (
+    <View role="radiogroup" aria-label={t`Category`} style={[styles.chips, wraps && styles.wrap]}>
+      {[null, ...CATEGORIES].map((category) => (
+        <Chip
+          key={category ?? 'all'}
+          role="radio"
+          label={category ? t(CATEGORY_LOOKS[category].label) : t`All`}
+          icon={category ? CATEGORY_LOOKS[category].icon : undefined}
+          checked={category === value}
+          onPress={() => onChange(category)}
+          style={wraps && styles.grow}
+        />
+      ))}
+    </View>
+  );
+  if (wraps) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bleed}
+      contentContainerStyle={styles.inset}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', gap: space.sm, paddingTop: space.xxs, paddingBottom: space.md },
+  wrap: { flexWrap: 'wrap' },
+  grow: { flexGrow: 1 },
+  bleed: { flexGrow: 0, marginHorizontal: -space.lg },
+  inset: { paddingHorizontal: space.lg },
+});

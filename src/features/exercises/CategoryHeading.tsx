@@ -1,0 +1,51 @@
+import { useLingui } from '@lingui/react/macro';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CATEGORY_LOOKS } from '@/components/categories';
+import type { Category } from '@/domain/category';
+import { useFormat } from '@/hooks/useFormat';
+import { Text } from '@/ui/Text';
+import { useTheme } from '@/ui/theme';
+import { palette, radius, space } from '@/ui/tokens';
+
+interface Props {
+  category: Category;
+  count: number;
+}
+
+/** The awning over a category's rows. */
+export const CategoryHeading = memo(function CategoryHeading({ category, count }: Props) {
+  const { t } = useLingui();
+  const theme = useTheme();
+  const format = useFormat();
+  const { label, color, icon: Glyph } = CATEGORY_LOOKS[category];
+  return (
+    <View style={[styles.top, styles.cloth, { backgroundColor: theme.surface }]}>
+      <View style={[styles.top, styles.band, { backgroundColor: color }]}>
+        <Glyph color={palette.ink} size={20} strokeWidth={2.5} />
+        <Text variant="heading" headingLevel={2} style={[styles.ink, styles.title]}>
+          {t(label)}
+        </Text>
+        <Text variant="label" style={styles.ink}>
+          {format.number(count)}
+        </Text>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  top: { borderTopStartRadius: radius.lg, borderTopEndRadius: radius.lg },
+  cloth: { paddingBottom: space.sm },
+  band: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingStart: space.lg,
+    paddingEnd: space.xl,
+    paddingVertical: space.sm + space.xxs,
+  },
+  ink: { color: palette.ink },
+  title: { flex: 1 },
+});

@@ -1,0 +1,31 @@
+import { useLingui } from '@lingui/react/macro';
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { ConfirmDialog } from '@/ui/ConfirmDialog';
+
+/** Asks before any way back drops what was typed. */
+export function DiscardGuard({ hasEdits }: { hasEdits: boolean }) {
+  const { t } = useLingui();
+  const navigation = useNavigation();
+  const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
+  usePreventRemove(hasEdits, ({ data }) => {
+    Keyboard.dismiss();
+    setHeldBack(data.action);
+  });
+  if (!heldBack) return null;
+  return (
+    <ConfirmDialog
+      title={t`Discard your changes?`}
+      confirmLabel={t`Discard`}
+      cancelLabel={t`Keep editing`}
+      isDestructive
+      onConfirm={() => {
+        setHeldBack(null);
+        navigation.dispatch(heldBack);
+      }}
+      onCancel={() => setHeldBack(null)}
+    />
+  );
+}

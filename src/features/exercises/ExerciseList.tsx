@@ -1,0 +1,56 @@
+import { useCallback, type ReactElement } from 'react';
+import { FlatList, Platform, StyleSheet } from 'react-native';
+
+import type { Filters } from '@/domain/filters';
+import { column } from '@/ui/Screen';
+
+import { CategoryHeading } from './CategoryHeading';
+import { ExerciseRow } from './ExerciseRow';
+import type { ListItem } from './listItems';
+import type { Scope } from './useScope';
+import { useScrollToScope } from './useScrollToScope';
+
+/** A browser gets a list this short whole, so that its find-in-page sees every row. */
+const SHORT_LIST = 160;
+/** In screen heights. */
+const WINDOW = 9;
+
+interface Props {
+  items: ListItem[];
+  filters: Filters;
+  scope: Scope;
+  header: ReactElement | undefined;
+  empty: ReactElement;
+}
+
+export function ExerciseList({ items, filters, scope, header, empty }: Props) {
+  const scrolling = useScrollToScope(scope, items);
+
+  const renderItem = useCallback(
+    ({ item }: { item: ListItem }) =>
+      'exercise' in item ? (
+        <ExerciseRow exercise={item.exercise} isLast={item.isLast} filters={filters} />
+      ) : (
+        <CategoryHeading category={item.category} count={item.count} />
+      ),
+    [filters],
+  );
+
+  return (
+    <FlatList
+      {...scrolling}
+      testID="exercise-list"
+      data={items}
+      renderItem={renderItem}
+      strictMode
+      windowSize={Platform.OS === 'web' && items.length <= SHORT_LIST ? SHORT_LIST : WINDOW}
+      initialNumToRender={12}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[column, styles.content]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

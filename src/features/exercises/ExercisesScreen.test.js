@@ -1,0 +1,106 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { catalogue } from '@/catalogue/catalogue';
+import * as figures from '@/components/ExerciseFigure';
+import { advance, control, launchApp, openTab, tap } from '@test/support/app';
+import { storeCustomExercises } from '@test/support/exercises';
+import { isWrite, storage } from '@test/support/storage';
+
+const PLANK = catalogue.exercises.find(({ name }) => name === 'Plank hold');
+
+const listed = () =>
+  screen.queryAllByRole('switch').map(({ props }) => props.accessibilityLabel.replace('Hide ', ''));
+const headings = () => screen.getAllByRole('heading').map(({ props }) => props.children);
+
+async function search(text) {
+  await fireEvent.changeText(screen.getByLabelText('Search exercises'), text);
+  await advance();
+}
+
+async function openList(custom = []) {
+  await storeCustomExercises(custom);
+  await launchApp();
+  await openTab('Exercises');
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('search and the category filter narrow the groups, hidden rows included', async () => {
+  await openList([
+    { name: 'Zumba step', category: 'yoga' },
+    { name: 'Zumba jump', category: 'cardio' },
+    { name: 'Été zumba 100%', category: 'cardio' },
+  ]);
+  await search('ZUMBA');
+  await tap('Hide Zumba jump', 'switch');
+  expect(headings()).toEqual(['Exercises', 'Cardio', 'Yoga']);
+  expect(listed()).toEqual(['Été zumba 100%', 'Zumba jump', 'Zumba step']);
+  expect(control('Zumba jump, 3 min, Custom, Hidden')).toBeOnTheScreen();
+
+  await search('%');
+  expect(listed()).toEqual(['Été zumba 100%']);
+  await tap('Yoga', 'radio');
+  expect(screen.getByText('No exercises match.')).toBeOnTheScreen();
+  await tap('Show all');
+  expect(headings().slice(0, 2)).toEqual(['Exercises', 'Cardio']);
+});
+
+test('among 1,000 exercises few rows are drawn, and a toggle redraws one', async () => {
+  await openList(
+    Array.from({ length: 1000 }, (_, index) => ({ name: `A ${index}`, category: 'cardio' })),
+  );
+  expect(listed().length).toBeLessThan(100);
+  const thumbnail = jest.spyOn(figures, 'ExerciseThumbnail');
+  await tap('Hide A 1', 'switch');
+  expect(thumbnail.mock.calls.map(([props]) => props.exerciseId)).toEqual(['custom-1']);
+  expect(control('Hide A 1', 'switch')).toBeChecked();
+});
+
+test('a toggle that cannot be saved says so and stays as it was', async () => {
+  await openList();
+  await search('plank hold');
+  storage.failWhen = isWrite;
+  await tap('Hide Plank hold', 'switch');
+  expect(screen.getByText("Couldn't save — try again")).toBeOnTheScreen();
+  expect(control('Hide Plank hold', 'switch')).not.toBeChecked();
+});
+
+test('a built-in opens as a page to read, where it can be hidden', async () => {
+  await openList();
+  await search('plank hold');
+  await tap(/^Plank hold/);
+  expect(screen.getByTestId('exercise-figure')).toBeOnTheScreen();
+  expect(screen.getAllByTestId('exercise-step').map(({ props }) => props.children)).toEqual(
+    PLANK.steps,
+  );
+  expect(screen.getByText('Quiet')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Save|Delete/ })).toBeNull();
+
+  await tap('Hide from the wheel', 'switch');
+  await tap('Back');
+  expect(control('Hide Plank hold', 'switch')).toBeChecked();
+});
+
+test('the row and the form name the filters that leave an exercise out', async () => {
+  await storeCustomExercises([{ name: 'Wall sit' }]);
+  storage.sqlite.exec('update settings set only_quiet = 1, max_minutes = 2');
+  await openList();
+  await search('wall sit');
+  expect(screen.getByText('Left out by wheel filters: Quiet, Longest time')).toBeOnTheScreen();
+
+  await tap(/^Wall sit/);
+  await tap('Quiet', 'switch');
+  expect(screen.getByText('Left out by wheel filters: Longest time')).toBeOnTheScreen();
+  await fireEvent.changeText(screen.getByLabelText('Suggested minutes'), '2');
+  await tap('Save');
+  expect(control('Wall sit, 2 min, Custom')).toBeOnTheScreen();
+});
+
+test('a search does not hide an exercise that has just been added', async () => {
+  await openList();
+  await search('plank hold');
+  await tap('Add exercise');
+  await fireEvent.changeText(screen.getByLabelText('Name'), 'Aerobics');
+  await tap('Save');
+  expect(listed()).toContain('Aerobics');
+});
