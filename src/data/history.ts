@@ -1,10 +1,26 @@
+import { getTableName, sql } from 'drizzle-orm';
+
 import type { Sql } from './database';
 import { dayTotals, exerciseTotals, sessions, timerState, wheelSlots, workoutLogs } from './schema';
 
-/** Removes every log and session, with the timer and the slots that point to them. */
+/**
+ * A delete would run the triggers and rewrite four indexes for each log, which takes minutes on a
+ * long history. Dropping frees whole pages, and SQLite keeps the text that makes the table again.
+ */
+async function emptyLogs(db: Sql): Promise<void> {
+  const definitions = await db.values<[string]>(
+    sql`select sql from sqlite_master
+        where tbl_name = ${getTableName(workoutLogs)} and sql is not null
+        order by type <> 'table', rowid`,
+  );
+  await db.run(sql`drop table ${workoutLogs}`);
+  for (const [definition] of definitions) await db.run(sql.raw(definition));
+}
+
+/** Removes every log and session, with their totals, and the timer and slots that point to them. */
 export async function deleteHistory(db: Sql): Promise<void> {
-  // Totals go first, which leaves each log's trigger nothing to rewrite.
-  for (const table of [dayTotals, exerciseTotals, workoutLogs, timerState, wheelSlots, sessions]) {
+  await emptyLogs(db);
+  for (const table of [dayTotals, exerciseTotals, timerState, wheelSlots, sessions]) {
     await db.delete(table);
   }
 }

@@ -70,7 +70,11 @@ describe('Reset all history', () => {
     await tap('10', 'radio');
     storage.sqlite.exec('update exercises set is_hidden = 1 where rowid = 1');
     const kept = () =>
-      ['exercises', 'settings'].map((name) => storage.rows(`select * from ${name}`));
+      [
+        'select * from exercises',
+        'select * from settings',
+        'select name, sql from sqlite_master order by name',
+      ].map((query) => storage.rows(query));
     const before = kept();
     await act(() => showToast({ message: 'Deleted', action: { label: 'Undo', onPress() {} } }));
 
