@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Chip } from './Chip';
 import type { Icon } from './icon';
@@ -10,9 +10,10 @@ interface Props<T> {
   options: readonly { value: T; label: string; icon?: Icon }[];
   value: T | undefined;
   onChange: (value: T) => void;
+  optionStyle?: ViewStyle;
 }
 
-export function RadioGroup<T>({ label, options, value, onChange }: Props<T>) {
+export function RadioGroup<T>({ label, options, value, onChange, optionStyle }: Props<T>) {
   return (
     <View style={styles.group}>
       <Text variant="label">{label}</Text>
@@ -25,7 +26,7 @@ export function RadioGroup<T>({ label, options, value, onChange }: Props<T>) {
             icon={option.icon}
             checked={option.value === value}
             onPress={() => option.value !== value && onChange(option.value)}
-            style={styles.option}
+            style={[styles.option, optionStyle]}
           />
         ))}
       </View>

@@ -1,8 +1,9 @@
 import { useCallback, type ReactElement } from 'react';
-import { FlatList, Platform, StyleSheet } from 'react-native';
+import { FlatList, Platform, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Filters } from '@/domain/filters';
 import { column } from '@/ui/Screen';
+import { useFontScale } from '@/ui/typography';
 
 import { CategoryHeading } from './CategoryHeading';
 import { ExerciseRow } from './ExerciseRow';
@@ -14,6 +15,8 @@ import { useScrollToScope } from './useScrollToScope';
 const SHORT_LIST = 160;
 /** In screen heights. */
 const WINDOW = 9;
+/** In text-sized points. Any narrower, and long words need the thumbnail's room. */
+const ROOM_FOR_THUMBNAIL = 220;
 
 interface Props {
   items: ListItem[];
@@ -25,15 +28,16 @@ interface Props {
 
 export function ExerciseList({ items, filters, scope, header, empty }: Props) {
   const scrolling = useScrollToScope(scope, items);
+  const hasThumbnail = useWindowDimensions().width / useFontScale() >= ROOM_FOR_THUMBNAIL;
 
   const renderItem = useCallback(
     ({ item }: { item: ListItem }) =>
       'exercise' in item ? (
-        <ExerciseRow exercise={item.exercise} isLast={item.isLast} filters={filters} />
+        <ExerciseRow exercise={item.exercise} isLast={item.isLast} {...{ filters, hasThumbnail }} />
       ) : (
         <CategoryHeading category={item.category} count={item.count} />
       ),
-    [filters],
+    [filters, hasThumbnail],
   );
 
   return (

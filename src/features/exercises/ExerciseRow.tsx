@@ -23,9 +23,11 @@ interface Props {
   filters: Filters;
   /** The last of its category, which closes the card. */
   isLast: boolean;
+  hasThumbnail: boolean;
 }
 
-export const ExerciseRow = memo(function ExerciseRow({ exercise, filters, isLast }: Props) {
+export const ExerciseRow = memo(function ExerciseRow(props: Props) {
+  const { exercise, filters, isLast, hasThumbnail } = props;
   const { t } = useLingui();
   const theme = useTheme();
   const navigation = useNavigation();
@@ -43,9 +45,11 @@ export const ExerciseRow = memo(function ExerciseRow({ exercise, filters, isLast
         onPress={() => navigation.navigate('Exercise', { id })}
         style={styles.open}
       >
-        <View style={isHidden && styles.faded}>
-          <ExerciseThumbnail exerciseId={id} category={category} size={MIN_TARGET + space.xs} />
-        </View>
+        {hasThumbnail && (
+          <View style={isHidden && styles.faded}>
+            <ExerciseThumbnail exerciseId={id} category={category} size={MIN_TARGET + space.xs} />
+          </View>
+        )}
         <View style={styles.words}>
           <Text variant="label" color={isHidden ? 'muted' : 'text'}>
             {name}

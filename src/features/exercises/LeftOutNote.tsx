@@ -26,7 +26,9 @@ export function LeftOutNote({ reason }: { reason: string | null }) {
   if (!reason) return null;
   return (
     <View style={styles.note}>
-      <SlidersHorizontal color={theme.primary} size={14} strokeWidth={2.75} />
+      <View>
+        <SlidersHorizontal color={theme.primary} size={14} strokeWidth={2.75} />
+      </View>
       <Text variant="caption" color="muted" style={styles.words}>
         {reason}
       </Text>

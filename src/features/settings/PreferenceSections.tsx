@@ -14,6 +14,8 @@ import { Text } from '@/ui/Text';
 import { RestoreBuiltIns } from './RestoreBuiltIns';
 import { Section } from './Section';
 
+const FOUR_TO_A_ROW = { minWidth: '21%' } as const;
+
 interface Props {
   preferences: Preferences;
 }
@@ -56,6 +58,7 @@ export function WeekSection({ preferences: { weekStart, weeklyGoal } }: Props) {
       <RadioGroup
         label={t`Weekly goal`}
         options={WEEKLY_GOALS.map((value) => ({ value, label: format.number(value) }))}
+        optionStyle={FOUR_TO_A_ROW}
         value={weeklyGoal}
         onChange={(value) => void change({ weeklyGoal: value })}
       />
@@ -79,7 +82,7 @@ export function FeedbackSection({ preferences }: Props) {
       />
       <SwitchRow
         label={t`Haptics`}
-        hint={t`Taps you can feel, if your device has them`}
+        hint={t`Taps that you can feel`}
         value={preferences.hapticsOn}
         onChange={(hapticsOn) => void change({ hapticsOn })}
       />

@@ -28,7 +28,7 @@ export function RestoreBuiltIns() {
   return (
     <>
       <Text variant="caption" color="muted">
-        {t`Hid some of ours? Bring them all back.`}
+        {t`Unhide every exercise the app came with.`}
       </Text>
       <Button label={t`Restore built-in exercises`} onPress={() => void restore()} />
     </>
