@@ -1,14 +1,319 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { completeExercise, launchApp, segmentLabels } from '@test/support/app';
-import { storage } from '@test/support/storage';
+import { SPIN_MS, SPIN_TICKS_MS } from '@/domain/spin';
+import { LIT_MS, STILL_SPIN_MS } from '@/workout/machineSetup';
+import {
+  advance,
+  completeExercise,
+  control,
+  launchApp,
+  leaveAppFor,
+  openTab,
+  relaunchApp,
+  segmentLabels,
+  spin,
+  tap,
+} from '@test/support/app';
+import { phone } from '@test/support/phone';
+import { isWrite, storage } from '@test/support/storage';
 
-test('spin, time, log', async () => {
-  await launchApp();
-  expect(segmentLabels()).toHaveLength(8);
-  const name = await completeExercise(40);
-  expect(storage.rows('select exercise_name, duration_sec from workout_logs')).toEqual([
-    { exercise_name: name, duration_sec: 40 },
-  ]);
-  expect(screen.getByText('1 of 8 done')).toBeOnTheScreen();
+const HOUR_MS = 3_600_000;
+const nameOf = (label) => label.slice(0, label.indexOf(', '));
+const marked = () =>
+  segmentLabels()
+    .filter((label) => label.endsWith(', done'))
+    .map(nameOf);
+const sessions = () => storage.rows('select * from sessions order by started_at');
+const timerClock = () => screen.queryByTestId('timer-clock');
+
+/** Changes the data behind the app's back, then opens it again. */
+async function relaunchAfter(change) {
+  storage.sqlite.exec(change);
+  await relaunchApp();
+}
+
+const keepOnly = (count) =>
+  `update exercises set is_hidden = id not in (select exercise_id from wheel_slots limit ${count})`;
+
+beforeEach(launchApp);
+
+describe('spinning', () => {
+  test('Acceptance check 2: the timer opens on a segment of the wheel and counts from 0:00', async () => {
+    const names = segmentLabels().map(nameOf);
+    await tap('Spin');
+    for (const button of ['Spin', 'Shuffle', 'End session']) expect(control(button)).toBeDisabled();
+    await advance(2999);
+    expect(timerClock()).toBeNull();
+    await advance(SPIN_MS + LIT_MS - 2999);
+    expect(names).toContain(screen.getByTestId('timer-name').props.children);
+    expect(timerClock()).toHaveTextContent('0:00');
+    await advance(1000);
+    expect(timerClock()).toHaveTextContent('0:01');
+  });
+
+  test('the wheel outlives a restart, and the first spin adopts it', async () => {
+    const wheel = segmentLabels();
+    expect(control('End session')).toBeDisabled();
+    await relaunchApp();
+    expect(sessions()).toEqual([]);
+    await spin();
+    await tap('Skip');
+    expect(segmentLabels()).toEqual(wheel);
+    expect(storage.rows('select distinct session_id from wheel_slots')).toEqual([
+      { session_id: sessions()[0].id },
+    ]);
+  });
+
+  test.each([
+    ['down', { velocityY: 900, translationY: 30 }, true],
+    ['up', { velocityY: -900, translationY: -30 }, true],
+    ['that is only a nudge', { velocityY: 20, translationY: 12 }, false],
+  ])('a fling %s', async (_kind, stroke, spins) => {
+    const states = [State.BEGAN, State.ACTIVE, State.END];
+    await act(() =>
+      fireGestureHandler(
+        getByGestureTestId('wheel-fling'),
+        states.map((state) => ({ state, x: 300, ...stroke })),
+      ),
+    );
+    await advance();
+    await advance(SPIN_MS + LIT_MS);
+    expect(timerClock() !== null).toBe(spins);
+  });
+
+  test('under Reduce Motion the timer opens exactly once', async () => {
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(true);
+    await relaunchApp();
+    await tap('Spin');
+    await advance(STILL_SPIN_MS + LIT_MS);
+    await tap('Skip');
+    await advance(10_000);
+    expect(timerClock()).toBeNull();
+    expect(phone.audio).toEqual([]);
+  });
+
+  test('killed during a spin: the same wheel, and no timer', async () => {
+    const wheel = segmentLabels();
+    await tap('Spin');
+    await advance(2000);
+    await relaunchApp();
+    await advance(10_000);
+    expect(timerClock()).toBeNull();
+    expect(segmentLabels()).toEqual(wheel);
+  });
+
+  test.each([
+    ['tab', () => openTab('Settings'), () => openTab('Wheel')],
+    [
+      'app',
+      () => act(() => phone.setAppState('background')),
+      () => act(() => phone.setAppState('active')),
+    ],
+  ])(
+    'leaving the %s keeps the result, and the timer starts when shown',
+    async (_place, leave, comeBack) => {
+      await tap('Spin');
+      await leave();
+      await advance(60_000);
+      expect(storage.rows('select * from timer_state')).toEqual([]);
+      await comeBack();
+      await advance(LIT_MS);
+      expect(timerClock()).toHaveTextContent('0:00');
+    },
+  );
+
+  test('it clicks and ticks as it slows, over any music', async () => {
+    const startedAt = Date.now();
+    await spin();
+    expect(phone.audio).toEqual([{ source: 'spin.wav', mode: 'mixWithOthers' }]);
+    expect(phone.haptics.map(({ at }) => at - startedAt).slice(0, SPIN_TICKS_MS.length)).toEqual(
+      SPIN_TICKS_MS,
+    );
+    expect(phone.haptics[0].call).toBe(
+      Platform.OS === 'ios' ? 'selectionAsync' : 'performAndroidHapticsAsync',
+    );
+  });
+
+  test('it is silent and still when those are off', async () => {
+    await relaunchAfter('update settings set sound_on = 0, haptics_on = 0');
+    await spin();
+    expect([phone.audio, phone.haptics]).toEqual([[], []]);
+  });
+
+  test('a session that cannot be stored shows the toast, and Spin works again', async () => {
+    storage.failWhen = isWrite;
+    await tap('Spin');
+    expect(screen.getByText("Couldn't save — try again")).toBeOnTheScreen();
+    storage.failWhen = () => false;
+    await spin();
+    expect(sessions()).toHaveLength(1);
+  });
+});
+
+describe('rounds', () => {
+  test('Acceptance check 5: no repeats, then "Round complete!" and a new wheel', async () => {
+    const names = segmentLabels().map(nameOf);
+    const done = [];
+    while (done.length < 7) done.push(await completeExercise());
+    expect(screen.getByText('7 of 8 done')).toBeOnTheScreen();
+    expect(screen.queryByText('Round complete!')).toBeNull();
+    done.push(await completeExercise());
+    expect(done.sort()).toEqual(names.sort());
+    expect(screen.getByText('Round complete!')).toBeOnTheScreen();
+    expect(screen.getByText('0 of 8 done')).toBeOnTheScreen();
+    expect(
+      segmentLabels()
+        .map(nameOf)
+        .filter((name) => done.includes(name)),
+    ).toEqual([]);
+    expect(storage.rows('select distinct cycle from wheel_slots')).toEqual([{ cycle: 2 }]);
+    await advance(5000);
+    expect(screen.queryByText('Round complete!')).toBeNull();
+  });
+
+  test('Acceptance check 6: Shuffle brings new exercises and keeps the session', async () => {
+    const before = segmentLabels().map(nameOf);
+    await completeExercise();
+    await completeExercise();
+    const session = sessions();
+    await tap('Shuffle');
+    expect(segmentLabels()).toHaveLength(8);
+    expect(
+      segmentLabels()
+        .map(nameOf)
+        .filter((name) => before.includes(name)),
+    ).toEqual([]);
+    expect(sessions()).toEqual(session);
+  });
+
+  test('a mark follows its exercise through a Shuffle', async () => {
+    await relaunchAfter(keepOnly(8));
+    const name = await completeExercise();
+    await tap('Shuffle');
+    expect(marked()).toEqual([name]);
+  });
+
+  test('a hidden or deleted exercise leaves the counter and cannot be landed on', async () => {
+    const names = segmentLabels().map(nameOf);
+    await relaunchAfter(`
+      update exercises set is_hidden = 1 where id in (select exercise_id from wheel_slots where position > 1);
+      delete from exercises where id = (select exercise_id from wheel_slots where position = 1)`);
+    expect(
+      segmentLabels()
+        .filter((label) => label.endsWith(', unavailable'))
+        .map(nameOf),
+    ).toEqual(names.slice(1));
+    expect(screen.getByText('0 of 1 done')).toBeOnTheScreen();
+    expect(await completeExercise()).toBe(names[0]);
+    expect(screen.getByText('Round complete!')).toBeOnTheScreen();
+  });
+
+  test.each([0, 1])('with %i done and the rest hidden, the wheel refills', async (count) => {
+    if (count) await completeExercise();
+    await relaunchAfter(
+      'update exercises set is_hidden = 1 where id in (select exercise_id from wheel_slots where not completed)',
+    );
+    expect(screen.getByText('0 of 8 done')).toBeOnTheScreen();
+    expect(screen.queryAllByText('Round complete!')).toHaveLength(count);
+  });
+
+  test('a short wheel grows as exercises come back, and keeps its marks', async () => {
+    await relaunchAfter(keepOnly(3));
+    await tap('Shuffle');
+    const name = await completeExercise();
+    expect(screen.getByText('1 of 3 done')).toBeOnTheScreen();
+    await relaunchAfter('update exercises set is_hidden = 0');
+    expect(screen.getByText('1 of 8 done')).toBeOnTheScreen();
+    expect(marked()).toEqual([name]);
+  });
+
+  test('Acceptance check 11: one active exercise disables Spin, and the session survives', async () => {
+    await completeExercise();
+    await relaunchAfter(keepOnly(1));
+    expect(control('Spin')).toBeDisabled();
+    expect(screen.getByText('Add or unhide exercises to spin')).toBeOnTheScreen();
+    expect(sessions()).toMatchObject([{ status: 'active' }]);
+    await tap('Go to Exercises');
+    expect(control('Exercises', 'tab')).toBeSelected();
+  });
+});
+
+describe('the end of a session', () => {
+  test('End session asks, keeps the logs and draws a fresh wheel', async () => {
+    await completeExercise();
+    await tap('End session');
+    await tap('Cancel');
+    expect(marked()).toHaveLength(1);
+    await tap('End session');
+    await tap('End session');
+    expect(marked()).toEqual([]);
+    expect(sessions()).toMatchObject([{ status: 'ended', ended_at: Date.now() }]);
+    expect(storage.rows('select id from workout_logs')).toHaveLength(1);
+  });
+
+  test.each([
+    ['at launch', () => relaunchApp(24 * HOUR_MS)],
+    ['on coming back', () => leaveAppFor(24 * HOUR_MS)],
+    ['before a spin', () => (jest.setSystemTime(Date.now() + 24 * HOUR_MS), tap('Spin'))],
+  ])('a later day ends it at 23:59:59, %s', async (_moment, reachNextDay) => {
+    await completeExercise();
+    await reachNextDay();
+    expect(sessions()[0]).toMatchObject({
+      status: 'ended',
+      ended_at: Date.parse('2026-03-10T22:59:59Z'),
+    });
+    expect(marked()).toEqual([]);
+  });
+
+  test('flying west to an earlier date ends nothing', async () => {
+    await completeExercise();
+    phone.timeZone = 'Pacific/Pago_Pago';
+    await leaveAppFor(1000);
+    expect(sessions()).toMatchObject([{ status: 'active' }]);
+    expect(marked()).toHaveLength(1);
+  });
+});
+
+describe('filters', () => {
+  const slotsWhere = (condition) =>
+    storage.rows(
+      `select 1 from wheel_slots s join exercises e on e.id = s.exercise_id where ${condition}`,
+    );
+
+  test('they refill the wheel, show their count, hide nothing and are remembered', async () => {
+    const condition = 'is_quiet and is_standing and is_easy_on_knees and suggested_minutes <= 3';
+    await tap('Filters');
+    for (const name of ['Quiet', 'Standing', 'Easy on knees']) await tap(name, 'switch');
+    await tap('3 min', 'radio');
+    const matches = storage.rows(`select 1 from exercises where ${condition}`).length;
+    expect(matches).toBeGreaterThanOrEqual(12);
+    expect(screen.getByText(`${matches} exercises match`)).toBeOnTheScreen();
+    await relaunchApp();
+    expect(control('Filters, 4 on')).toBeOnTheScreen();
+    await tap('Shuffle');
+    expect(slotsWhere(condition)).toHaveLength(8);
+    expect(storage.rows('select id from exercises where is_hidden')).toEqual([]);
+  });
+
+  test('categories add up', async () => {
+    await tap('Filters');
+    await tap('Yoga', 'checkbox');
+    await tap('Core', 'checkbox');
+    expect(slotsWhere(`e.category = 'yoga'`)).toHaveLength(4);
+    expect(slotsWhere(`e.category = 'core'`)).toHaveLength(4);
+  });
+
+  test('with too few matches the wheel says why and offers to clear them', async () => {
+    await relaunchAfter(`update exercises set is_quiet = id = 'b-core-01'`);
+    await tap('Filters');
+    await tap('Quiet', 'switch');
+    await tap('Close');
+    expect(screen.getByText('Only one exercise matches your filters')).toBeOnTheScreen();
+    expect(control('Spin')).toBeDisabled();
+    await tap('Clear filters');
+    expect(screen.getByText('0 of 8 done')).toBeOnTheScreen();
+  });
 });
