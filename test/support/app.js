@@ -8,7 +8,12 @@ import { LIT_MS } from '@/workout/machineSetup';
 import { phone } from './phone';
 
 // Importing this module puts the file's tests on a fake clock: Tuesday 10 March 2026, 10:00 in Berlin.
-beforeEach(() => jest.useFakeTimers({ now: new Date('2026-03-10T09:00:00Z') }));
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2026-03-10T09:00:00Z') });
+  // At 60 frames a second, drawing the figure through a fake minute takes a real one.
+  globalThis.requestAnimationFrame = (draw) => setTimeout(() => draw(performance.now()), 5000);
+  globalThis.cancelAnimationFrame = clearTimeout;
+});
 afterEach(() => act(dismissToast));
 
 /** Lets time pass. With no argument, lets the database and the screens catch up. */
