@@ -1,9 +1,43 @@
 import { useLingui } from '@lingui/react/macro';
+import FerrisWheel from 'lucide-react-native/icons/ferris-wheel';
 
+import { readSettings } from '@/data/settings';
+import { readStatistics } from '@/data/statistics';
+import { firstWeekdayFor } from '@/domain/settings';
+import { useSurroundings } from '@/hooks/surroundings';
+import { useRead } from '@/hooks/useRead';
 import { Header } from '@/ui/Header';
+import { Message } from '@/ui/Message';
 import { Screen } from '@/ui/Screen';
+
+import { Calendar } from './Calendar';
+import { Figures } from './Figures';
+import { GoalCard } from './GoalCard';
+import { TopChart } from './TopChart';
+import { WeeklyChart } from './WeeklyChart';
 
 export function StatisticsScreen() {
   const { t } = useLingui();
-  return <Screen header={<Header title={t`Statistics`} />} />;
+  const { today, firstWeekday: localeFirstWeekday } = useSurroundings();
+  const view = useRead(['statistics', today, localeFirstWeekday], async (db) => {
+    const { weekStart, weeklyGoal: goal } = await readSettings(db);
+    const firstWeekday = firstWeekdayFor(weekStart, localeFirstWeekday);
+    return { firstWeekday, goal, statistics: await readStatistics(db, today, firstWeekday, goal) };
+  });
+  const header = <Header title={t`Statistics`} />;
+  if (!view) return <Screen header={header} />;
+  const { statistics, firstWeekday, goal } = view;
+  const isEmpty = statistics.logCount === 0;
+  return (
+    <Screen header={header}>
+      <Figures statistics={statistics} />
+      {isEmpty && (
+        <Message icon={FerrisWheel} title={t`Spin and finish your first exercise to see stats`} />
+      )}
+      <Calendar firstWeekday={firstWeekday} />
+      <GoalCard statistics={statistics} goal={goal} />
+      {!isEmpty && <WeeklyChart weeks={statistics.weeks} />}
+      {!isEmpty && <TopChart topExercises={statistics.topExercises} />}
+    </Screen>
+  );
 }

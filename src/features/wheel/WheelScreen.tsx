@@ -40,7 +40,7 @@ export function WheelScreen() {
     <Screen
       header={
         <Header
-          title={t`Time to move`}
+          title={t`Today`}
           subtitle={<TodayLine />}
           action={<FilterButton filters={settings} matchingCount={wheel.matchingCount} />}
         />

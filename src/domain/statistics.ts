@@ -1,0 +1,30 @@
+import { addDays, daysBetween, startOfWeek, type LocalDate, type Weekday } from './dates';
+
+export const WEEKS_CHARTED = 8;
+export const TOP_EXERCISES = 10;
+
+/** Round a sum, never its parts. */
+export const toMinutes = (seconds: number): number => Math.round(seconds / 60);
+
+/** The first day of the month that is `months` after the one that `date` is in. */
+export function monthStart(date: LocalDate, months = 0): LocalDate {
+  const index = Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1 + months;
+  return `${Math.floor(index / 12)}-${String((index % 12) + 1).padStart(2, '0')}-01`;
+}
+
+/** The whole weeks that cover a month. */
+export function monthGrid(month: LocalDate, firstWeekday: Weekday): LocalDate[][] {
+  const first = startOfWeek(month, firstWeekday);
+  return Array.from(
+    { length: Math.ceil(daysBetween(first, monthStart(month, 1)) / 7) },
+    (_, week) => Array.from({ length: 7 }, (_, day) => addDays(first, week * 7 + day)),
+  );
+}
+
+/** This week joins the run once its goal is met, and does not break it before. */
+export function weeksInARow(weeksOnGoal: ReadonlySet<LocalDate>, thisWeek: LocalDate): number {
+  const last = weeksOnGoal.has(thisWeek) ? thisWeek : addDays(thisWeek, -7);
+  let weeks = 0;
+  while (weeksOnGoal.has(addDays(last, -7 * weeks))) weeks++;
+  return weeks;
+}

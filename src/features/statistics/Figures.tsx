@@ -1,0 +1,49 @@
+import { useLingui } from '@lingui/react/macro';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import Flame from 'lucide-react-native/icons/flame';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { StyleSheet, View } from 'react-native';
+
+import type { Statistics } from '@/data/statistics';
+import { toMinutes } from '@/domain/statistics';
+import { useFormat } from '@/hooks/useFormat';
+import { Card } from '@/ui/Card';
+import { Text } from '@/ui/Text';
+import { useTheme } from '@/ui/theme';
+import { space } from '@/ui/tokens';
+
+export function Figures({ statistics }: { statistics: Statistics }) {
+  const { t } = useLingui();
+  const theme = useTheme();
+  const { number, clock } = useFormat();
+  const cards = [
+    ['current-streak', Flame, t`Current streak`, number(statistics.currentStreak)],
+    ['longest-streak', Trophy, t`Longest streak`, number(statistics.longestStreak)],
+    ['total-time', Clock, t`Total time (h:mm)`, clock(toMinutes(statistics.durationSec))],
+    ['total-count', CircleCheck, t`Exercises done`, number(statistics.logCount)],
+  ] as const;
+  return (
+    <View style={styles.cards}>
+      {cards.map(([id, Glyph, label, value]) => (
+        <Card key={id} accessible style={styles.card}>
+          <View style={styles.value}>
+            <Glyph color={theme.primary} size={22} strokeWidth={2.5} />
+            <Text testID={`stat-${id}`} variant="figure" size={28}>
+              {value}
+            </Text>
+          </View>
+          <Text variant="smallLabel" color="muted">
+            {label}
+          </Text>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  card: { flexGrow: 1, minWidth: '45%', gap: 0, paddingVertical: space.md },
+  value: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+});
