@@ -6,20 +6,9 @@ const MAY_IMPORT = {
   data: ['domain'],
   platform: ['domain', 'data'],
   workout: ['domain', 'data'],
-  transfer: ['domain', 'data', 'workout'],
   hooks: ['domain', 'data', 'workout', 'platform', 'ui'],
   components: ['domain', 'catalogue', 'hooks', 'platform', 'ui'],
-  features: [
-    'domain',
-    'catalogue',
-    'data',
-    'workout',
-    'transfer',
-    'hooks',
-    'platform',
-    'ui',
-    'components',
-  ],
+  features: ['domain', 'catalogue', 'data', 'workout', 'hooks', 'platform', 'ui', 'components'],
 };
 
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
@@ -45,7 +34,7 @@ module.exports = {
     ),
     forbid(
       'core-has-no-ui',
-      { path: '^src/(domain|catalogue|data|workout|transfer)/' },
+      { path: '^src/(domain|catalogue|data|workout)/' },
       { path: 'node_modules/(react|expo|@react|@lingui)' },
     ),
     forbid('web-twins-stay-low', { path: '\\.web\\.tsx?$', pathNot: '^src/(platform|ui)/' }, {}),

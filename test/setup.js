@@ -66,3 +66,6 @@ beforeEach(() => {
   storage.reset();
   phone.reset();
 });
+
+// Skia has no native module under Jest. The browser tests see the bars drawn.
+jest.mock('victory-native', () => ({ CartesianChart: () => null }));

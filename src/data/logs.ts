@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import type { LocalDate } from '@/domain/dates';
 import type { WorkoutLog } from '@/domain/log';
 
 import type { Sql } from './database';
@@ -16,4 +17,20 @@ export async function readExerciseIdsDoneIn(db: Sql, sessionId: string): Promise
     .from(workoutLogs)
     .where(eq(workoutLogs.sessionId, sessionId));
   return new Set(rows.flatMap(({ id }) => id ?? []));
+}
+
+export function readLogsOn(db: Sql, date: LocalDate): Promise<WorkoutLog[]> {
+  return db
+    .select()
+    .from(workoutLogs)
+    .where(eq(workoutLogs.localDate, date))
+    .orderBy(workoutLogs.startedAt);
+}
+
+export async function deleteLog(db: Sql, id: string): Promise<void> {
+  await db.delete(workoutLogs).where(eq(workoutLogs.id, id));
+}
+
+export async function setLogDuration(db: Sql, id: string, durationSec: number): Promise<void> {
+  await db.update(workoutLogs).set({ durationSec }).where(eq(workoutLogs.id, id));
 }

@@ -1,4 +1,4 @@
-import { between, desc, eq, gte, lte, sql } from 'drizzle-orm';
+import { between, eq, gte, lte, sql } from 'drizzle-orm';
 
 import { addDays, daysBetween, startOfWeek, type LocalDate, type Weekday } from '@/domain/dates';
 import { TOP_EXERCISES, WEEKS_CHARTED, weeksInARow } from '@/domain/statistics';
@@ -51,6 +51,21 @@ async function readWeeksInARow(db: Sql, today: LocalDate, firstWeekday: Weekday,
   return weeksInARow(new Set(weeks.map((row) => row.week)), startOfWeek(today, firstWeekday));
 }
 
+/** Ties are sorted here, since SQLite would put É after Z. There is a row for each name, not each log. */
+async function readTopExercises(db: Sql) {
+  const alphabet = new Intl.Collator('en');
+  const rows = await db.select().from(exerciseTotals);
+  return rows
+    .sort(
+      (a, b) =>
+        b.logCount - a.logCount ||
+        b.durationSec - a.durationSec ||
+        alphabet.compare(a.exerciseName, b.exerciseName) ||
+        alphabet.compare(a.category, b.category),
+    )
+    .slice(0, TOP_EXERCISES);
+}
+
 export async function readToday(db: Sql, today: LocalDate) {
   const [day] = await db.select().from(dayTotals).where(eq(dayTotals.localDate, today));
   return {
@@ -85,16 +100,7 @@ export async function readStatistics(
       const start = addDays(firstWeek, 7 * index);
       return { start, durationSec: daysOf(start).reduce((sum, day) => sum + day.durationSec, 0) };
     }),
-    topExercises: await db
-      .select()
-      .from(exerciseTotals)
-      .orderBy(
-        desc(exerciseTotals.logCount),
-        desc(exerciseTotals.durationSec),
-        sql`${exerciseTotals.exerciseName} collate nocase`,
-        exerciseTotals.category,
-      )
-      .limit(TOP_EXERCISES),
+    topExercises: await readTopExercises(db),
   };
 }
 

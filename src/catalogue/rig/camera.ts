@@ -3,7 +3,7 @@ import type { View } from './pose';
 import { cross, dot, FORWARD, RIGHT, rotate, UP, type Vector } from './vector';
 
 export interface Camera {
-  project(point: Vector, radius: number): Disc;
+  project: (point: Vector, radius: number) => Disc;
   /** Larger is nearer. */
   depthOf(point: Vector): number;
   /** Whether the figure's left limbs are behind its trunk. */

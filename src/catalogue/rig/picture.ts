@@ -2,7 +2,6 @@ import { CAMERAS } from './camera';
 import { drawSkeleton, type Ink, type Layer } from './drawing';
 import { createMotion, type Motion } from './motion';
 import type { Figure } from './pose';
-import type { Skeleton } from './skeleton';
 import { type Box, buildStage, type Stage } from './stage';
 
 export interface Picture {

@@ -12,8 +12,8 @@ export function DataSection() {
     <Section title={t`Your data`} icon={ShieldCheck}>
       <Text color="muted">
         {Platform.OS === 'web'
-          ? t`Everything stays on this device, in this browser, with no account. Clearing this site's data erases it, so keep a backup.`
-          : t`Everything stays on this device, with no account. Deleting the app erases it, so keep a backup.`}
+          ? t`Everything stays on this device, in this browser, with no account. Clearing this site's data erases it.`
+          : t`Everything stays on this device, with no account. Deleting the app erases it.`}
       </Text>
     </Section>
   );

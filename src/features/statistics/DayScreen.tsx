@@ -1,9 +1,87 @@
 import { useLingui } from '@lingui/react/macro';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 
+import { readLogsOn } from '@/data/logs';
+import type { WorkoutLog } from '@/domain/log';
+import type { RootRoutes } from '@/hooks/routes';
+import { useSurroundings } from '@/hooks/surroundings';
+import { useFormat } from '@/hooks/useFormat';
+import { useRead } from '@/hooks/useRead';
+import { useWrite } from '@/hooks/useWrite';
+import { Button } from '@/ui/Button';
 import { Header } from '@/ui/Header';
+import { Message } from '@/ui/Message';
 import { Screen } from '@/ui/Screen';
+import { showToast } from '@/ui/toast';
+import { removeLog, restoreLog } from '@/workout/historyActions';
 
-export function DayScreen() {
+import { AddDialog } from './day/AddDialog';
+import { CorrectDialog } from './day/CorrectDialog';
+import { LogRow } from './day/LogRow';
+
+export function DayScreen({ route, navigation }: NativeStackScreenProps<RootRoutes, 'Day'>) {
   const { t } = useLingui();
-  return <Screen header={<Header title={t`Day`} />} />;
+  const { date } = route.params;
+  const format = useFormat();
+  const write = useWrite();
+  const { today } = useSurroundings();
+  const logs = useRead(['logs', date], (db) => readLogsOn(db, date));
+  const [isAdding, setIsAdding] = useState(false);
+  const [correcting, setCorrecting] = useState<WorkoutLog>();
+  // Part of each row's key, so that a row swiped open closes again when its delete fails.
+  const [failures, setFailures] = useState(0);
+
+  async function remove(log: WorkoutLog) {
+    if (!(await write((db) => removeLog(db, log))).ok) return setFailures(failures + 1);
+    const name = log.exerciseName;
+    const undo = () => void write((db) => restoreLog(db, log));
+    showToast({ message: t`${name} deleted`, action: { label: t`Undo`, onPress: undo } });
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={format.date(date, {
+            weekday: 'long',
+            day: 'numeric',
+            month: 'long',
+            year: 'numeric',
+          })}
+          onBack={() => navigation.goBack()}
+        />
+      }
+      footer={
+        date <= today && (
+          <Button
+            variant="primary"
+            icon={Plus}
+            label={t`Add exercise`}
+            onPress={() => setIsAdding(true)}
+          />
+        )
+      }
+    >
+      {logs?.length === 0 && (
+        <Message
+          icon={Calendar}
+          title={t`Nothing logged on this day`}
+          detail={t`If you moved without the wheel, add it here.`}
+        />
+      )}
+      {logs?.map((log) => (
+        <LogRow
+          key={log.id + failures}
+          log={log}
+          onCorrect={() => setCorrecting(log)}
+          onDelete={() => void remove(log)}
+        />
+      ))}
+      {isAdding && <AddDialog date={date} onClose={() => setIsAdding(false)} />}
+      {correcting && <CorrectDialog log={correcting} onClose={() => setCorrecting(undefined)} />}
+    </Screen>
+  );
 }
