@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import {
   Platform,
   Pressable,
@@ -23,8 +23,19 @@ const TARGET = { minHeight: MIN_TARGET, minWidth: MIN_TARGET };
 const DIMMED = { opacity: 0.6 };
 const DISABLED = { opacity: 0.45 };
 
+let lastPressed: string | undefined;
+const rememberPress = (id: string) => (lastPressed = id);
+
 /** The base of every control: it has a role, a name, a thumb's size and a pressed look. */
 export function Touchable({ label, style, pressedStyle = DIMMED, ...rest }: TouchableProps) {
+  const id = useId();
+  function press(event?: { nativeEvent?: object }) {
+    // A browser swaps screens at once, so the second half of a double tap can land on another control.
+    const { detail: clicks = 1 }: { detail?: number } = event?.nativeEvent ?? {};
+    if (clicks > 1 && lastPressed !== id) return;
+    rememberPress(id);
+    rest.onPress();
+  }
   // react-native-web lets Space press buttons only.
   const spaceKey = Platform.OS === 'web' &&
     rest.role !== 'button' && {
@@ -40,6 +51,7 @@ export function Touchable({ label, style, pressedStyle = DIMMED, ...rest }: Touc
       style={({ pressed }) => [TARGET, style, pressed && pressedStyle, rest.disabled && DISABLED]}
       {...(spaceKey as object)}
       {...rest}
+      onPress={press}
     />
   );
 }

@@ -3,7 +3,6 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import Animated, {
   type SharedValue,
   useAnimatedProps,
-  useReducedMotion,
   useSharedValue,
 } from 'react-native-reanimated';
 import { Path, type PathProps } from 'react-native-svg';
@@ -11,6 +10,7 @@ import { Path, type PathProps } from 'react-native-svg';
 import { FIGURES } from '@/catalogue/figures';
 import { type Colors, createFilm, keyStrip, paintOf } from '@/catalogue/rig/picture';
 import type { Figure } from '@/catalogue/rig/pose';
+import { useReducedMotion } from '@/ui/useReducedMotion';
 
 import { Canvas } from './Canvas';
 import { Layers } from './Layers';
