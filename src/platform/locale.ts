@@ -7,17 +7,15 @@ import { readCalendarHabits } from './calendarHabits';
 export interface DeviceLocale {
   languageTag: string;
   regionCode: string | null;
-  isRightToLeft: boolean;
   firstWeekday: Weekday;
   uses24HourClock: boolean;
 }
 
 export function readLocale(): DeviceLocale {
-  const { languageTag, regionCode, textDirection } = getLocales()[0];
+  const { languageTag, regionCode } = getLocales()[0];
   return {
     languageTag,
     regionCode,
-    isRightToLeft: textDirection === 'rtl',
     ...readCalendarHabits(languageTag),
   };
 }

@@ -12,7 +12,7 @@ import { DayScreen } from '@/features/statistics/DayScreen';
 import { TimerScreen } from '@/features/timer/TimerScreen';
 import type { RootRoutes } from '@/hooks/routes';
 import { useServices, useWorkout } from '@/hooks/services';
-import { checkSurroundings, useSurroundings } from '@/hooks/surroundings';
+import { checkSurroundings } from '@/hooks/surroundings';
 import { useTheme } from '@/ui/theme';
 
 import { hideSplash } from './splash';
@@ -22,7 +22,6 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 
 export function Navigation() {
   const theme = useTheme();
-  const { isRightToLeft } = useSurroundings();
   const navigation = useNavigationContainerRef<RootRoutes>();
   const { workout } = useServices();
   const isTimerOpen = useWorkout((state) => state.matches('timer'));
@@ -40,7 +39,6 @@ export function Navigation() {
   return (
     <NavigationContainer
       ref={navigation}
-      direction={isRightToLeft ? 'rtl' : 'ltr'}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: theme.ground } }}
       documentTitle={{ enabled: false }}
       onReady={() => {

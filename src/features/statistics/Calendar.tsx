@@ -1,6 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { useNavigation } from '@react-navigation/native';
+import { useLocale, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
@@ -67,6 +67,7 @@ export function Calendar({ firstWeekday }: { firstWeekday: Weekday }) {
   const { t } = useLingui();
   const format = useFormat();
   const { today } = useSurroundings();
+  const isMirrored = useLocale().direction === 'rtl';
   // An offset rather than a date, so that the calendar moves on with the month.
   const [offset, setOffset] = useState(0);
   const month = monthStart(today, offset);
@@ -77,7 +78,7 @@ export function Calendar({ firstWeekday }: { firstWeekday: Weekday }) {
       <View style={styles.row}>
         <IconButton
           variant="quiet"
-          icon={ChevronLeft}
+          icon={isMirrored ? ChevronRight : ChevronLeft}
           label={t`Previous month`}
           onPress={() => setOffset(offset - 1)}
         />
@@ -86,7 +87,7 @@ export function Calendar({ firstWeekday }: { firstWeekday: Weekday }) {
         </Text>
         <IconButton
           variant="quiet"
-          icon={ChevronRight}
+          icon={isMirrored ? ChevronLeft : ChevronRight}
           label={t`Next month`}
           onPress={() => setOffset(offset + 1)}
         />

@@ -36,7 +36,7 @@ export function StatisticsScreen() {
       )}
       <Calendar firstWeekday={firstWeekday} />
       <GoalCard statistics={statistics} goal={goal} />
-      {!isEmpty && <WeeklyChart weeks={statistics.weeks} />}
+      <WeeklyChart weeks={statistics.weeks} />
       {!isEmpty && <TopChart topExercises={statistics.topExercises} />}
     </Screen>
   );

@@ -23,12 +23,14 @@ export function WeeklyChart({ weeks }: Pick<Statistics, 'weeks'>) {
     <Card>
       <Text variant="heading" headingLevel={2}>{t`Weekly minutes`}</Text>
       <View>
-        <View style={styles.plot}>
-          <Bars
-            thickness={20}
-            bars={weeks.map(({ durationSec }) => ({ value: durationSec, color: theme.primary }))}
-          />
-        </View>
+        {weeks.some(({ durationSec }) => durationSec > 0) && (
+          <View style={styles.plot}>
+            <Bars
+              thickness={20}
+              bars={weeks.map(({ durationSec }) => ({ value: durationSec, color: theme.primary }))}
+            />
+          </View>
+        )}
         <View role="list" style={styles.weeks}>
           {weeks.map(({ start, durationSec }) => {
             const minutes = toMinutes(durationSec);
