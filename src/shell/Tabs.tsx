@@ -95,6 +95,14 @@ export function Tabs() {
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
-  tab: { flex: 1, alignItems: 'center', gap: 1, paddingTop: 6, paddingBottom: space.xs },
+  // A whole number of points, or a sliver of the screen behind shows above the bar.
+  tab: {
+    flex: 1,
+    minHeight: 56,
+    alignItems: 'center',
+    gap: 1,
+    paddingTop: 6,
+    paddingBottom: space.xs,
+  },
   pill: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: radius.pill },
 });

@@ -12,9 +12,14 @@ import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { space } from '@/ui/tokens';
+import { useFontScale } from '@/ui/typography';
+
+/** Two fit across a small phone, until large text needs the whole row. */
+const CARD_WIDTH = 136;
 
 export function Figures({ statistics }: { statistics: Statistics }) {
   const { t } = useLingui();
+  const scale = useFontScale();
   const theme = useTheme();
   const { number, clock } = useFormat();
   const cards = [
@@ -26,7 +31,7 @@ export function Figures({ statistics }: { statistics: Statistics }) {
   return (
     <View style={styles.cards}>
       {cards.map(([id, Glyph, label, value]) => (
-        <Card key={id} accessible style={styles.card}>
+        <Card key={id} accessible style={[styles.card, { flexBasis: CARD_WIDTH * scale }]}>
           <View style={styles.value}>
             <Glyph color={theme.primary} size={22} strokeWidth={2.5} />
             <Text testID={`stat-${id}`} variant="figure" size={28}>
@@ -44,6 +49,6 @@ export function Figures({ statistics }: { statistics: Statistics }) {
 
 const styles = StyleSheet.create({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  card: { flexGrow: 1, minWidth: '45%', gap: 0, paddingVertical: space.md },
+  card: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', gap: 0, padding: space.md },
   value: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });
